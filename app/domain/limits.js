@@ -1,0 +1,18 @@
+const MEGABYTE = 1024 * 1024
+
+export const MAX_TITLE_LENGTH = 120
+export const MIN_SERVINGS = 1
+export const MAX_SERVINGS = 99
+export const MAX_ACTIVE_MINUTES = 1440
+export const MAX_REST_MINUTES = 43_200
+
+export const MAX_INGREDIENT_COUNT = 300
+export const MAX_STEP_COUNT = 200
+export const MAX_PAGE_COUNT = 6
+export const MAX_BATCH_PHOTO_COUNT = 10
+export const MAX_PASTED_TEXT_LENGTH = 100_000
+
+export const MAX_DOWNLOAD_BYTES = 10 * MEGABYTE
+export const MAX_BACKUP_BYTES = 2048 * MEGABYTE
+export const MAX_BACKUP_ENTRY_BYTES = 50 * MEGABYTE
+export const MAX_BACKUP_RECIPE_COUNT = 50_000

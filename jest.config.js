@@ -1,0 +1,40 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@iconify-icons',
+  '@exodus/bytes',
+  'mobx',
+  'htmlparser2',
+  'dom(handler|utils|elementtype|-serializer)',
+  'entities',
+]
+
+const commonOptions = {
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpPropertyTests.js'],
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...commonOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{backup,data,database,domain,parsing,plugins,store}/**/*.test.js'],
+    },
+    {
+      ...commonOptions,
+      displayName: 'phone',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/{acceptance,components,services}/**/*.test.js'],
+      setupFilesAfterEnv: [...commonOptions.setupFilesAfterEnv, '<rootDir>/test/support/setUpReactNative.js'],
+    },
+  ],
+}

@@ -1,0 +1,3 @@
+import { register } from 'node:module'
+
+register('./moduleHooks.mjs', import.meta.url)
