@@ -1,0 +1,95 @@
+import { singularizeWord } from './inflection'
+import { normalizeText } from './normalizeText'
+
+const ILLUSTRATION_IDS_BY_SHOPPING_CATEGORY = {
+  vegetables: 'carrot',
+  fruit: 'shiny-apple',
+  dairy: 'cheese-wedge',
+  meat: 'steak',
+  fish: 'salmon',
+  bakery: 'bread',
+  'dry goods': 'flour',
+  spices: 'hot-spices',
+  frozen: 'snowflake-2',
+  drinks: 'wine-bottle',
+  other: 'basket',
+}
+
+const ILLUSTRATION_IDS_BY_CATEGORY_WORD = new Map([
+  ['starter', 'hot-meal'],
+  ['dessert', 'cake-slice'],
+  ['cake', 'cake-slice'],
+  ['baking', 'cupcake'],
+  ['bread', 'bread'],
+  ['side', 'bowl-of-rice'],
+  ['salad', 'cabbage'],
+  ['breakfast', 'fried-eggs'],
+  ['drink', 'martini'],
+  ['cocktail', 'martini'],
+])
+const DEFAULT_ILLUSTRATION_ID = 'cooking-pot'
+
+const ACCENT_COUNT = 2
+const DEFAULT_ACCENT_IDS = ['herbs-bundle', 'wheat', DEFAULT_ILLUSTRATION_ID]
+
+// Most recipes contain these foods, so they are the main drawing only when the title names them.
+const STAPLE_ILLUSTRATION_IDS = new Set(['butter', 'flour', 'garlic', 'herbs-bundle', 'milk-carton', 'raw-egg'])
+
+export const getShoppingCategoryIllustrationId = shoppingCategory =>
+  ILLUSTRATION_IDS_BY_SHOPPING_CATEGORY[shoppingCategory]
+
+export const getIngredientIllustrationId = ingredient =>
+  ingredient.illustrationId ?? getShoppingCategoryIllustrationId(ingredient.shoppingCategory)
+
+const getSingularWords = text =>
+  normalizeText(text)
+    .split(/[^a-z]+/)
+    .map(singularizeWord)
+
+/** Returns the illustrated ingredient that `title` names first, by its name, an alias or its parent. */
+function findTitleIngredient(title, illustratedIngredients) {
+  const titleText = ` ${getSingularWords(title).join(' ')} `
+  let firstIngredient = null
+  let firstIndex = Infinity
+  for (const ingredient of illustratedIngredients) {
+    const parentNames = ingredient.parentId ? [ingredient.parentId.replaceAll('-', ' ')] : []
+    for (const name of [ingredient.name, ...parentNames, ...(ingredient.aliases ?? [])]) {
+      const index = titleText.indexOf(` ${name} `)
+      if (index !== -1 && index < firstIndex) {
+        firstIngredient = ingredient
+        firstIndex = index
+      }
+    }
+  }
+  return firstIngredient
+}
+
+function getDistinctiveness({ illustrationId, shoppingCategory, seasonMonths }) {
+  if (STAPLE_ILLUSTRATION_IDS.has(illustrationId)) return 0
+  if (shoppingCategory === 'meat' || shoppingCategory === 'fish') return 3
+  return seasonMonths.length > 0 ? 2 : 1
+}
+
+function getCategoryIllustrationId(categoryName) {
+  const categoryWord = getSingularWords(categoryName ?? '').find(word => ILLUSTRATION_IDS_BY_CATEGORY_WORD.has(word))
+  return ILLUSTRATION_IDS_BY_CATEGORY_WORD.get(categoryWord) ?? DEFAULT_ILLUSTRATION_ID
+}
+
+/**
+ * Returns the illustration ids of a recipe without a photo: `mainId`, and two `accentIds` that differ from it and from
+ * each other. `ingredients` are Ingredient objects in recipe order.
+ */
+export function getRecipeCover({ title, categoryName, ingredients }) {
+  const rankedIngredients = ingredients
+    .filter(ingredient => ingredient.illustrationId)
+    .sort((first, second) => getDistinctiveness(second) - getDistinctiveness(first))
+
+  const mainIngredient =
+    findTitleIngredient(title, rankedIngredients) ??
+    rankedIngredients.find(ingredient => getDistinctiveness(ingredient) > 0)
+  const mainId = mainIngredient?.illustrationId ?? getCategoryIllustrationId(categoryName)
+
+  const accentIds = new Set([...rankedIngredients.map(ingredient => ingredient.illustrationId), ...DEFAULT_ACCENT_IDS])
+  accentIds.delete(mainId)
+  return { mainId, accentIds: [...accentIds].slice(0, ACCENT_COUNT) }
+}
