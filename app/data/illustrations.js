@@ -1,7 +1,6 @@
 // The drawings are from game-icons.net, under CC BY 3.0. Each has its own import, so only these are bundled.
 import algae from '@iconify-icons/game-icons/algae'
 import almond from '@iconify-icons/game-icons/almond'
-import artichoke from '@iconify-icons/game-icons/artichoke'
 import asparagus from '@iconify-icons/game-icons/asparagus'
 import aubergine from '@iconify-icons/game-icons/aubergine'
 import avocado from '@iconify-icons/game-icons/avocado'
@@ -100,7 +99,6 @@ import wineBottle from '@iconify-icons/game-icons/wine-bottle'
 export const ILLUSTRATIONS = {
   algae: { icon: algae, tint: 'green' },
   almond: { icon: almond, tint: 'yellow' },
-  artichoke: { icon: artichoke, tint: 'green' },
   asparagus: { icon: asparagus, tint: 'green' },
   aubergine: { icon: aubergine, tint: 'purple' },
   avocado: { icon: avocado, tint: 'green' },
