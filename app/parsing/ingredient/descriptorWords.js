@@ -1,69 +1,32 @@
-// Descriptors are the words of a name that do not identify the food. All are lowercase, singular and accent-free.
-const toWordSet = text => new Set(text.trim().split(/\s+/))
+const createWordSet = words => new Set(words.split(/\s+/))
 
-/** Size, quality, temperature and preparation. They never prevent a match and are left out of a new name. */
-export const NEUTRAL_WORDS = toWordSet(`
-  baby big extra giant jumbo large little medium mini petite size sized small thick thin tiny
-  additional best fresh freshly good homemade natural optional organic plain premium prepared pure quality raw real
-  regular ripe overripe firm soft unbleached unflavored unflavoured unwaxed young mature mild lean light fine coarse
-  boneless skinless seedless salted unsalted unsweetened whole stale crusty
-  boiling chilled cold cool hot iced lukewarm tepid warm warmed
-  beaten blanched boiled boned chopped cleaned cooked cored cracked crumbled crushed cubed deseeded deveined diced
-  drained grated halved hulled julienned mashed melted minced packed peeled pitted quartered rinsed scrubbed seeded
-  shaved shelled shredded shucked sifted skinned sliced snipped softened squeezed stemmed stoned thawed toasted torn
-  trimmed uncooked unpeeled washed
-  coarsely finely firmly lightly loosely roughly thickly thinly very well
-  frais fraiche frisch frische frischer frisches fresco fresca verse gross grosse grosser klein kleine kleiner grote
-  gros grande petit gehackt gehackte gemahlen gemahlener moulu
-`)
+/** What the cook does to an ingredient. A product's own treatment (dried, smoked, ground) is part of its name. */
+export const PREPARATION_WORDS = createWordSet(`
+  beaten blanched boned broken bruised chilled chopped cleaned cooled cored cracked crumbled crushed cubed cut
+  de-seeded debearded deboned defrosted deseeded destemmed deveined diced dissolved divided drained flaked grated
+  grilled halved hulled husked juiced julienned mashed melted minced packed peeled picked pitted pounded pressed
+  pureed quartered rinsed scrubbed seeded separated shaved shelled shredded shucked sieved sifted skinned sliced
+  slivered smashed snipped soaked softened squeezed stemmed stoned strained thawed toasted torn trimmed warmed washed
+  whisked zested room-temperature`)
 
-/** The part or cut that is used, and connecting words. They never prevent a match. */
-export const PART_WORDS = toWordSet(`
-  bulb bunch chunk clove cube fillet filet floret half head kernel piece rasher segment sheet slice spear sprig stalk
-  stem stick strip wedge
-  a and of some the
-`)
+/** Words that qualify a preparation or a size: "very finely chopped", "extra large". */
+export const DEGREE_WORDS = createWordSet(`
+  coarsely diagonally finely firmly freshly gently lightly loosely roughly slightly thickly thinly tightly very well
+  extra fine thin thick rough`)
 
-/**
- * Forms that are a different purchase, each with the shopping categories whose entries it cannot describe:
- * "dried chickpeas" are chickpeas, but "dried thyme" is not thyme and "fig leaves" are not figs.
- */
-export const EXCLUDED_CATEGORIES_BY_FORM = new Map([
-  ['dried', ['vegetables', 'fruit', 'dairy', 'meat', 'fish', 'frozen']],
-  ['canned', ['vegetables', 'fruit', 'dairy', 'meat', 'fish', 'frozen', 'spices']],
-  ['frozen', ['vegetables', 'fruit', 'dairy', 'dry goods', 'spices', 'drinks']],
-  ['ground', ['vegetables', 'fruit', 'meat', 'fish']],
-  ['roasted', ['fruit', 'meat']],
-  ['leaf', ['fruit']],
-])
+/** Adjectives that a comma can follow without ending the name: "skinless, boneless chicken". */
+export const LISTED_ADJECTIVES = createWordSet(`
+  boneless skinless bone-in skin-on fresh ripe firm raw cooked uncooked unsalted salted roasted dried frozen sweet
+  cold hot warm plain whole lean organic free-range unsweetened unbleached natural soft crisp dry mild good
+  good-quality unpeeled seedless low-sodium full-fat low-fat young tender tart thick thin flaky creamy smooth`)
 
-export const FORM_SYNONYMS = new Map([
-  ['dry', 'dried'],
-  ['tinned', 'canned'],
-  ['jarred', 'canned'],
-  ['can', 'canned'],
-  ['tin', 'canned'],
-  ['jar', 'canned'],
-])
+/** Words that stand for a number: "a few sprigs". */
+export const VAGUE_QUANTITY_WORDS = createWordSet('few several some couple little quelques einige etwas')
 
-/** Neutral phrases whose words are not neutral alone: "low-fat milk" is milk, but "chicken fat" is not chicken. */
-export const NEUTRAL_PHRASE_PATTERN = new RegExp(
-  `\\b(?:${[
-    '(?:low|lower|reduced|full|half|non|no|less) ?(?:fat|sodium|salt)(?: added)?',
-    'fat free',
-    'free range',
-    '(?:store|shop) bought',
-    'home made',
-    'ready (?:made|rolled|to eat)',
-    '(?:high|top) quality',
-    '(?:at )?room temperature',
-    'ice cold',
-    'day old',
-    'bone in',
-    '(?:skin|shell) on',
-    'hard (?:boiled|cooked)',
-    'part skim',
-    'to taste',
-  ].join('|')})\\b`,
-  'g',
-)
+/** Words that can stand between a number and its unit: "2 thick slices", "1 packed cup". */
+export const UNIT_MODIFIERS = createWordSet(`
+  thin thick long short fat good whole full packed loosely lightly firmly tightly very extra fresh healthy hearty
+  plump nice standard regular us imperial metric wide`)
+
+/** Meal kits write these where a count has no unit: "2 units fennel". */
+export const PLACEHOLDER_UNITS = createWordSet('unit units each ea unidad unidades unidade')

@@ -1,0 +1,39 @@
+import { getUnit } from './units'
+
+export const FRACTION_VALUES = new Map([
+  ['½', 1 / 2],
+  ['⅓', 1 / 3],
+  ['⅔', 2 / 3],
+  ['¼', 1 / 4],
+  ['¾', 3 / 4],
+  ['⅕', 1 / 5],
+  ['⅖', 2 / 5],
+  ['⅗', 3 / 5],
+  ['⅘', 4 / 5],
+  ['⅙', 1 / 6],
+  ['⅚', 5 / 6],
+  ['⅐', 1 / 7],
+  ['⅛', 1 / 8],
+  ['⅜', 3 / 8],
+  ['⅝', 5 / 8],
+  ['⅞', 7 / 8],
+  ['⅑', 1 / 9],
+  ['⅒', 1 / 10],
+])
+
+const QUARTER_GLYPHS = ['¼', '½', '¾']
+const KITCHEN_GLYPHS = [...QUARTER_GLYPHS, '⅛', '⅓', '⅔']
+
+/** Returns true when amounts in `unitId` show only quarters, and otherwise decimals. */
+export const isDecimalUnit = unitId => getUnit(unitId)?.system === 'metric'
+
+/**
+ * Returns the mixed number that `unitId` can show within `tolerance` of `quantity`, as `{ value, text }`, or null.
+ * `tolerance` is below 1/24, half the distance between ¼ and ⅓, so at most one fraction matches.
+ */
+export function findFraction(quantity, unitId, tolerance) {
+  const wholePart = Math.floor(quantity)
+  const glyphs = isDecimalUnit(unitId) ? QUARTER_GLYPHS : KITCHEN_GLYPHS
+  const glyph = glyphs.find(glyph => Math.abs(wholePart + FRACTION_VALUES.get(glyph) - quantity) <= tolerance)
+  return glyph ? { value: wholePart + FRACTION_VALUES.get(glyph), text: `${wholePart || ''}${glyph}` } : null
+}

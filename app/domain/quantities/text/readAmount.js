@@ -1,0 +1,75 @@
+import { readNumber } from './readNumber'
+import { readUnit, skipPeriod } from './readUnit'
+import { isAttached } from './tokenize'
+import { RANGE_WORDS } from './vocabulary'
+
+const DASHES = new Set(['-', '–', '—', '−', '‐', '‑', '~'])
+const MULTIPLICATION_SIGNS = new Set(['x', '×', '*', 'by'])
+const LENGTH_UNIT_PATTERN = /^(?:inch|inches|in|cm|mm|centimet(?:er|re)s?|millimet(?:er|re)s?|["”″])(?:-|$)/
+const OUNCES_PER_POUND = 16
+
+export const isDash = token => DASHES.has(token?.word)
+
+export const isMultiplicationSign = token => MULTIPLICATION_SIGNS.has(token?.word)
+
+/** Returns the index after the range separator at `index` ("-", "to", "- to"), or `index` when there is none. */
+export function skipRangeSeparator(tokens, index) {
+  const wordIndex = isDash(tokens[index]) ? index + 1 : index
+  if (!RANGE_WORDS.has(tokens[wordIndex]?.word)) return wordIndex
+  return isDash(tokens[wordIndex + 1]) ? wordIndex + 2 : wordIndex + 1
+}
+
+/** Reads a number or an ascending range at `index`. Returns `{ quantity, quantityMax, end }` or null. */
+export function readQuantity(tokens, index) {
+  const number = readNumber(tokens, index)
+  if (!number) return null
+
+  const maxIndex = skipRangeSeparator(tokens, number.end)
+  const maxNumber = maxIndex > number.end ? readNumber(tokens, maxIndex) : null
+  if (!maxNumber || maxNumber.value < number.value)
+    return { quantity: number.value, quantityMax: null, end: number.end }
+
+  // "2 to 3 dozen".
+  const quantity =
+    maxNumber.isDozen && !number.isDozen && number.value * 12 < maxNumber.value ? number.value * 12 : number.value
+  return { quantity, quantityMax: maxNumber.value > quantity ? maxNumber.value : null, end: maxNumber.end }
+}
+
+/** Reads a quantity and its optional unit. Returns `{ quantity, quantityMax, unit, isHyphenated, end }` or null. */
+export function readSimpleAmount(tokens, index) {
+  const range = readQuantity(tokens, index)
+  if (!range) return null
+
+  const hasHyphen = isDash(tokens[range.end]) && isAttached(tokens, range.end)
+  const unitMatch = readUnit(tokens, hasHyphen ? range.end + 1 : range.end)
+  return {
+    quantity: range.quantity,
+    quantityMax: range.quantityMax,
+    unit: unitMatch?.unit ?? null,
+    isHyphenated: hasHyphen && unitMatch !== null,
+    end: unitMatch?.end ?? range.end,
+  }
+}
+
+/** Like `readSimpleAmount`, but reads pounds followed by ounces ("1lb 2oz") as one amount. */
+export function readAmount(tokens, index) {
+  const amount = readSimpleAmount(tokens, index)
+  const ounces = amount?.unit === 'lb' && amount.quantityMax === null ? readSimpleAmount(tokens, amount.end) : null
+  if (ounces?.unit !== 'oz') return amount
+  return { ...amount, quantity: amount.quantity + ounces.quantity / OUNCES_PER_POUND, end: ounces.end }
+}
+
+/** Reads a length or an area at `index`: "2-inch", "5cm", "9 x 13 inch". Returns `{ end }` or null. */
+export function readDimensions(tokens, index) {
+  const MAX_DIMENSION_COUNT = 3
+  let end = index
+  for (let dimensionCount = 0; dimensionCount < MAX_DIMENSION_COUNT; dimensionCount += 1) {
+    const range = readQuantity(tokens, end)
+    if (!range) return null
+    end = isDash(tokens[range.end]) ? range.end + 1 : range.end
+    if (end < tokens.length && LENGTH_UNIT_PATTERN.test(tokens[end].word)) return { end: skipPeriod(tokens, end + 1) }
+    if (!isMultiplicationSign(tokens[end])) return null
+    end += isDash(tokens[end + 1]) ? 2 : 1
+  }
+  return null
+}

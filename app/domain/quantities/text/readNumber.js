@@ -1,0 +1,92 @@
+import { FRACTION_VALUES } from '../fractions'
+import { readUnit } from './readUnit'
+import { isAttached } from './tokenize'
+import { NUMBER_WORD_VALUES } from './vocabulary'
+
+const MAX_NUMBER_LENGTH = 24
+const INTEGER_PATTERN = /^\d+$/
+const AMBIGUOUS_SEPARATOR_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/
+const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}(?:([.,])\d{3})(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/
+const SLASHES = new Set(['/', '⁄', '∕'])
+const MIXED_NUMBER_JOINERS = new Set(['and', '&', '+', '-', 'et', 'e', 'y'])
+const ARTICLES = new Set(['a', 'an'])
+const DOZEN = 12
+const FRACTION_NOUN_VALUES = new Map([
+  ['thirds', 1 / 3],
+  ['quarters', 1 / 4],
+])
+
+const isInteger = token => token !== undefined && token.isNumeric && INTEGER_PATTERN.test(token.word)
+
+/** "1,250" and "1.250" are thousands of grams or millilitres, and decimals of larger units. */
+function isThousandsSeparator(digits, unitId) {
+  if (unitId === 'g' || unitId === 'ml') return true
+  return unitId !== 'kg' && unitId !== 'l' && digits.includes(',')
+}
+
+function parseDigits(tokens, index) {
+  const digits = tokens[index].word
+  if (digits.length > MAX_NUMBER_LENGTH) return NaN
+  if (isInteger(tokens[index])) return Number(digits)
+
+  const isAmbiguous = AMBIGUOUS_SEPARATOR_PATTERN.test(digits)
+  const isDecimal = isAmbiguous && !isThousandsSeparator(digits, readUnit(tokens, index + 1)?.unit)
+  const groups = isDecimal ? null : GROUPED_NUMBER_PATTERN.exec(digits)
+  return Number(groups ? `${groups[1].replace(/[.,]/g, '')}.${groups[3] ?? 0}` : digits.replace(',', '.'))
+}
+
+function readNumeral(tokens, index) {
+  const glyphValue = FRACTION_VALUES.get(tokens[index].word)
+  if (glyphValue) return { value: glyphValue, end: index + 1, isFraction: true }
+
+  const isFraction = SLASHES.has(tokens[index + 1]?.word) && isInteger(tokens[index]) && isInteger(tokens[index + 2])
+  const value = parseDigits(tokens, index) / (isFraction ? parseDigits(tokens, index + 2) : 1)
+  return Number.isFinite(value) ? { value, end: index + (isFraction ? 3 : 1), isFraction } : null
+}
+
+function readNumberWord(tokens, index) {
+  const value = NUMBER_WORD_VALUES.get(tokens[index].word)
+  if (value === undefined) return null
+
+  // "a half", "one third", "three quarters".
+  const nextWord = tokens[index + 1]?.word
+  const nextValue = FRACTION_NOUN_VALUES.get(nextWord) ?? (value === 1 ? NUMBER_WORD_VALUES.get(nextWord) : undefined)
+  if (nextValue < 1) return { value: value * nextValue, end: index + 2, isFraction: true }
+  return { value, end: index + 1, isFraction: value < 1 }
+}
+
+function readSimpleNumber(tokens, index) {
+  if (index >= tokens.length) return null
+  return tokens[index].isNumeric ? readNumeral(tokens, index) : readNumberWord(tokens, index)
+}
+
+/** Extends the whole number at `index` with its fraction: "1 1/2", "1-1/2", "one and a half". */
+function addFraction(tokens, index, number) {
+  if (number.isFraction || !Number.isInteger(number.value)) return number
+
+  const hasJoiner = MIXED_NUMBER_JOINERS.has(tokens[number.end]?.word)
+  const fractionIndex = hasJoiner ? number.end + 1 : number.end
+  // In "2 half chickens" the fraction is part of the name.
+  if (!hasJoiner && !(tokens[index].isNumeric && tokens[fractionIndex]?.isNumeric)) return number
+
+  const fraction = readSimpleNumber(tokens, fractionIndex)
+  if (!fraction?.isFraction || fraction.value >= 1) return number
+  return { value: number.value + fraction.value, end: fraction.end, isFraction: true }
+}
+
+/** Skips the article that follows a fraction: "half a lemon", "¼ of an onion". */
+function skipArticle(tokens, index) {
+  const articleIndex = tokens[index]?.word === 'of' ? index + 1 : index
+  return ARTICLES.has(tokens[articleIndex]?.word) && !isAttached(tokens, articleIndex) ? articleIndex + 1 : index
+}
+
+/** Reads a number in digits or words at `index`. Returns `{ value, end }`, where `end` is the next index, or null. */
+export function readNumber(tokens, index) {
+  const simpleNumber = readSimpleNumber(tokens, index)
+  if (!simpleNumber) return null
+
+  const number = addFraction(tokens, index, simpleNumber)
+  const end = number.value < 1 && number.isFraction ? skipArticle(tokens, number.end) : number.end
+  const isDozen = NUMBER_WORD_VALUES.get(tokens[end]?.word) === DOZEN && tokens[end].word !== 'twelve'
+  return isDozen ? { value: number.value * DOZEN, end: end + 1, isDozen } : { value: number.value, end, isDozen }
+}

@@ -1,0 +1,37 @@
+const IRREGULAR_TEXT_PATTERN = /[^ -~]| {2}/
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u2060\ufe0f\ufeff]/g
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g
+const TYPESET_FRACTION_PATTERN = /([⁰¹²³⁴-⁹]{1,2})[⁄/]([₀-₉\d]{1,2})/g
+// A thin space before a group, or any space before a group that cannot be a number of its own: "1 000".
+const THOUSANDS_SPACE_PATTERN = /(\d)(?:[\u2009\u202f](?=\d{3}\b)| (?=000\b(?! [a-z]{3})))/g
+
+// Bullets, dashes, arrows, checkboxes and emoji, then a Markdown checkbox or a list number before an amount.
+const LIST_MARKER_PATTERN =
+  /^[ *+>·•‣⁃–—\u2190-\u21ff\u2212-\u2bff\ud800-\uf8ff-]*(?:\[[ xX]?\] ?|\d{1,2}[.)] (?=[\d¼-¾⅐-⅞]))?/
+// "cup(s)", "Zwiebel(n)", "Ei(er)".
+const PLURAL_MARKER_PATTERN = /([a-zà-ÿ])(?:\((?:s|es|e|n|en|er|x)\)|\/n\b)/g
+// "1 colher (sopa)" is the unit "colher de sopa".
+const PARENTHESIZED_SPOON_PATTERN = /\((?:de )?(sopa|chá)\)/
+
+/** Returns `text` with plain digits and single spaces. */
+export function normalizeNumerals(text) {
+  const regularText = IRREGULAR_TEXT_PATTERN.test(text) ? normalizeCharacters(text) : text
+  return regularText.replace(THOUSANDS_SPACE_PATTERN, '$1')
+}
+
+function normalizeCharacters(text) {
+  return text
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(FULL_WIDTH_PATTERN, characters => characters.normalize('NFKC'))
+    .replace(TYPESET_FRACTION_PATTERN, fraction => ` ${fraction.normalize('NFKC')}`)
+    .replace(THOUSANDS_SPACE_PATTERN, '$1')
+    .replace(/\s+/g, ' ')
+}
+
+/** Returns `line` without the list markup and typography that do not change its meaning. */
+export function cleanLine(line) {
+  return normalizeNumerals(line)
+    .replace(LIST_MARKER_PATTERN, '')
+    .replace(PLURAL_MARKER_PATTERN, '$1')
+    .replace(PARENTHESIZED_SPOON_PATTERN, 'de $1')
+}
