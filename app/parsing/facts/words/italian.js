@@ -1,0 +1,17 @@
+export const ITALIAN = {
+  days: ['giorno', 'giorni'],
+  hours: ['ora', 'ore'],
+  minutes: ['minuti'],
+  seconds: ['secondi'],
+  conjunctions: ['e'],
+  servingsLabels: ['porzioni', 'dosi per', 'dosi'],
+  servingsNouns: ['persone', 'porzioni'],
+  prepMin: ['preparazione', 'tempo di preparazione'],
+  cookMin: ['cottura', 'tempo di cottura'],
+  restMin: ['riposo', 'tempo di riposo'],
+  totalMin: ['tempo totale', 'totale'],
+  proteinG: ['proteine'],
+  carbsG: ['carboidrati'],
+  fatG: ['grassi'],
+  otherNutrients: ['grassi saturi', 'zuccheri', 'sale'],
+}

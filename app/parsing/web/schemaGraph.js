@@ -1,0 +1,41 @@
+export const isObject = value => typeof value === 'object' && value !== null
+
+/** Returns whether the schema.org `node` has the type `typeName`, given in lowercase, under any prefix or context. */
+export const hasType = (node, typeName) =>
+  [node['@type'] ?? node.type]
+    .flat()
+    .some(type => typeof type === 'string' && type.slice(type.search(/[^/:#]*$/)).toLowerCase() === typeName)
+
+function listNodes(documents) {
+  const nodes = []
+  const pendingValues = [documents]
+  while (pendingValues.length > 0) {
+    const value = pendingValues.pop()
+    if (!Array.isArray(value)) nodes.push(value)
+    for (const child of Object.values(value).reverse()) if (isObject(child)) pendingValues.push(child)
+  }
+  return nodes
+}
+
+/**
+ * Indexes schema.org `documents`. Returns their Recipe nodes at any depth, in document order, and
+ * `getValues(node, propertyName)`, which returns a property as an array with its `@id` references resolved.
+ */
+export function createSchemaGraph(documents) {
+  const nodes = listNodes(documents)
+  const nodeById = new Map(nodes.filter(node => node['@id'] && !isReference(node)).map(node => [node['@id'], node]))
+  const resolveReference = value => (isObject(value) && isReference(value) && nodeById.get(value['@id'])) || value
+
+  function getValues(node, propertyName) {
+    const values = [node[propertyName] ?? node[findKey(node, propertyName)]].flat(3)
+    return values.filter(value => value !== undefined && value !== null).map(resolveReference)
+  }
+  return { recipeNodes: nodes.filter(node => hasType(node, 'recipe')), getValues }
+}
+
+const isReference = node => '@id' in node && Object.keys(node).every(key => key === '@id' || key === '@type')
+
+function findKey(node, propertyName) {
+  const lowercaseName = propertyName.toLowerCase()
+  return Object.keys(node).find(key => key.toLowerCase() === lowercaseName)
+}
