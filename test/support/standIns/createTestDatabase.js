@@ -1,4 +1,4 @@
-// The asm.js build also runs under node --jitless, which has no WebAssembly.
+// The asm.js build also runs under node --jitless, which has no WebAssembly. sql.js deprecates it after 1.14.
 import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js'
 
 import { createDiskFullError, interceptStatements } from '../../../dev/standIns/databaseFaults'
