@@ -30,3 +30,14 @@ export const UNIT_MODIFIERS = createWordSet(`
 
 /** Meal kits write these where a count has no unit: "2 units fennel". */
 export const PLACEHOLDER_UNITS = createWordSet('unit units each ea unidad unidades unidade')
+
+/** Parts that a line names before the amount of the whole: "juice of 1 lemon". */
+export const PART_WORDS = createWordSet(`
+  juice zest rind peel seeds leaves kernels flesh pulp yolk yolks white whites jus zeste saft abrieb schale zumo jugo
+  ralladura succo scorza sap rasp suco sumo raspas`)
+
+/** A size or preparation word that starts the name of a product, which is bought and matched as such. */
+export const PRODUCT_PHRASES = new Set(
+  `minced beef, minced pork, minced lamb, minced meat, minced chicken, minced turkey, crushed red, crushed tomatoes,
+  little gem, cracked wheat, cracked black, shredded wheat, flaked almonds, medium curry`.split(/,\s+/),
+)
