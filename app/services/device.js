@@ -1,0 +1,26 @@
+import Constants from 'expo-constants'
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
+import { getLocales } from 'expo-localization'
+import { hide } from 'expo-splash-screen'
+import { Appearance, Linking } from 'react-native'
+
+const KEEP_AWAKE_TAG = 'pipkin'
+
+export function createDevice() {
+  return {
+    appVersion: Constants.expoConfig.version,
+    regionCode: getLocales()[0].regionCode ?? null,
+    openSettings: () => Linking.openSettings(),
+    openUrl: url => Linking.openURL(url),
+    setColorScheme: scheme => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+    setKeepAwake,
+    hideSplashScreen: () => hide(),
+  }
+}
+
+async function setKeepAwake(isAwake) {
+  if (isAwake) return activateKeepAwakeAsync(KEEP_AWAKE_TAG)
+
+  // Android rejects once the activity is destroyed, which has already released the screen.
+  await deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {})
+}

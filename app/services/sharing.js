@@ -1,0 +1,10 @@
+import { shareAsync } from 'expo-sharing'
+import { Share } from 'react-native'
+
+export const sharing = {
+  shareFile: (uri, { mimeType }) => shareAsync(uri, { mimeType }),
+
+  async shareText(text) {
+    await Share.share({ message: text })
+  },
+}
