@@ -5,7 +5,6 @@ import asparagus from '@iconify-icons/game-icons/asparagus'
 import aubergine from '@iconify-icons/game-icons/aubergine'
 import avocado from '@iconify-icons/game-icons/avocado'
 import bacon from '@iconify-icons/game-icons/bacon'
-import bamboo from '@iconify-icons/game-icons/bamboo'
 import banana from '@iconify-icons/game-icons/banana'
 import basket from '@iconify-icons/game-icons/basket'
 import beerStein from '@iconify-icons/game-icons/beer-stein'
@@ -35,18 +34,18 @@ import croissant from '@iconify-icons/game-icons/croissant'
 import cupcake from '@iconify-icons/game-icons/cupcake'
 import cutLemon from '@iconify-icons/game-icons/cut-lemon'
 import doubleFish from '@iconify-icons/game-icons/double-fish'
-import duck from '@iconify-icons/game-icons/duck'
+import dumpling from '@iconify-icons/game-icons/dumpling'
 import elderberry from '@iconify-icons/game-icons/elderberry'
 import flatfish from '@iconify-icons/game-icons/flatfish'
 import flour from '@iconify-icons/game-icons/flour'
 import friedEggs from '@iconify-icons/game-icons/fried-eggs'
+import fullPizza from '@iconify-icons/game-icons/full-pizza'
 import garlic from '@iconify-icons/game-icons/garlic'
 import grapes from '@iconify-icons/game-icons/grapes'
 import hamShank from '@iconify-icons/game-icons/ham-shank'
 import herbsBundle from '@iconify-icons/game-icons/herbs-bundle'
 import honeyJar from '@iconify-icons/game-icons/honey-jar'
 import hotMeal from '@iconify-icons/game-icons/hot-meal'
-import hotSpices from '@iconify-icons/game-icons/hot-spices'
 import iceCreamCone from '@iconify-icons/game-icons/ice-cream-cone'
 import jellyBeans from '@iconify-icons/game-icons/jelly-beans'
 import kiwiFruit from '@iconify-icons/game-icons/kiwi-fruit'
@@ -73,15 +72,16 @@ import pieSlice from '@iconify-icons/game-icons/pie-slice'
 import pineapple from '@iconify-icons/game-icons/pineapple'
 import potato from '@iconify-icons/game-icons/potato'
 import pumpkin from '@iconify-icons/game-icons/pumpkin'
-import rabbit from '@iconify-icons/game-icons/rabbit'
 import raspberry from '@iconify-icons/game-icons/raspberry'
-import rawEgg from '@iconify-icons/game-icons/raw-egg'
 import roastChicken from '@iconify-icons/game-icons/roast-chicken'
 import salmon from '@iconify-icons/game-icons/salmon'
+import saltShaker from '@iconify-icons/game-icons/salt-shaker'
 import sausage from '@iconify-icons/game-icons/sausage'
 import scallop from '@iconify-icons/game-icons/scallop'
 import shinyApple from '@iconify-icons/game-icons/shiny-apple'
 import shrimp from '@iconify-icons/game-icons/shrimp'
+import slicedBread from '@iconify-icons/game-icons/sliced-bread'
+import slicedMushroom from '@iconify-icons/game-icons/sliced-mushroom'
 import slicedSausage from '@iconify-icons/game-icons/sliced-sausage'
 import snowflake2 from '@iconify-icons/game-icons/snowflake-2'
 import squid from '@iconify-icons/game-icons/squid'
@@ -90,7 +90,6 @@ import strawberry from '@iconify-icons/game-icons/strawberry'
 import tacos from '@iconify-icons/game-icons/tacos'
 import teapotLeaves from '@iconify-icons/game-icons/teapot-leaves'
 import tomato from '@iconify-icons/game-icons/tomato'
-import vanillaFlower from '@iconify-icons/game-icons/vanilla-flower'
 import watermelon from '@iconify-icons/game-icons/watermelon'
 import wheat from '@iconify-icons/game-icons/wheat'
 import wineBottle from '@iconify-icons/game-icons/wine-bottle'
@@ -103,7 +102,6 @@ export const ILLUSTRATIONS = {
   aubergine: { icon: aubergine, tint: 'purple' },
   avocado: { icon: avocado, tint: 'green' },
   bacon: { icon: bacon, tint: 'red' },
-  bamboo: { icon: bamboo, tint: 'green' },
   banana: { icon: banana, tint: 'yellow' },
   basket: { icon: basket, tint: 'green' },
   'beer-stein': { icon: beerStein, tint: 'yellow' },
@@ -133,20 +131,20 @@ export const ILLUSTRATIONS = {
   cupcake: { icon: cupcake, tint: 'purple' },
   'cut-lemon': { icon: cutLemon, tint: 'green' },
   'double-fish': { icon: doubleFish, tint: 'green' },
-  duck: { icon: duck, tint: 'yellow' },
+  dumpling: { icon: dumpling, tint: 'yellow' },
   elderberry: { icon: elderberry, tint: 'purple' },
   flatfish: { icon: flatfish, tint: 'green' },
   flour: { icon: flour, tint: 'red' },
   'fried-eggs': { icon: friedEggs, tint: 'yellow' },
+  'full-pizza': { icon: fullPizza, tint: 'red' },
   garlic: { icon: garlic, tint: 'purple' },
   grapes: { icon: grapes, tint: 'purple' },
   'ham-shank': { icon: hamShank, tint: 'red' },
   'herbs-bundle': { icon: herbsBundle, tint: 'green' },
   'honey-jar': { icon: honeyJar, tint: 'yellow' },
   'hot-meal': { icon: hotMeal, tint: 'green' },
-  'hot-spices': { icon: hotSpices, tint: 'red' },
   'ice-cream-cone': { icon: iceCreamCone, tint: 'purple' },
-  'jelly-beans': { icon: jellyBeans, tint: 'purple' },
+  'jelly-beans': { icon: jellyBeans, tint: 'red' },
   'kiwi-fruit': { icon: kiwiFruit, tint: 'green' },
   leek: { icon: leek, tint: 'green' },
   lemon: { icon: lemon, tint: 'yellow' },
@@ -171,15 +169,16 @@ export const ILLUSTRATIONS = {
   pineapple: { icon: pineapple, tint: 'yellow' },
   potato: { icon: potato, tint: 'yellow' },
   pumpkin: { icon: pumpkin, tint: 'red' },
-  rabbit: { icon: rabbit, tint: 'yellow' },
   raspberry: { icon: raspberry, tint: 'red' },
-  'raw-egg': { icon: rawEgg, tint: 'yellow' },
   'roast-chicken': { icon: roastChicken, tint: 'yellow' },
   salmon: { icon: salmon, tint: 'red' },
+  'salt-shaker': { icon: saltShaker, tint: 'red' },
   sausage: { icon: sausage, tint: 'red' },
   scallop: { icon: scallop, tint: 'red' },
   'shiny-apple': { icon: shinyApple, tint: 'red' },
   shrimp: { icon: shrimp, tint: 'red' },
+  'sliced-bread': { icon: slicedBread, tint: 'yellow' },
+  'sliced-mushroom': { icon: slicedMushroom, tint: 'yellow' },
   'sliced-sausage': { icon: slicedSausage, tint: 'red' },
   'snowflake-2': { icon: snowflake2, tint: 'green' },
   squid: { icon: squid, tint: 'purple' },
@@ -188,7 +187,6 @@ export const ILLUSTRATIONS = {
   tacos: { icon: tacos, tint: 'red' },
   'teapot-leaves': { icon: teapotLeaves, tint: 'green' },
   tomato: { icon: tomato, tint: 'red' },
-  'vanilla-flower': { icon: vanillaFlower, tint: 'yellow' },
   watermelon: { icon: watermelon, tint: 'red' },
   wheat: { icon: wheat, tint: 'yellow' },
   'wine-bottle': { icon: wineBottle, tint: 'purple' },

@@ -28,7 +28,7 @@ export const SINGULARS_ENDING_IN_E = toWordSet(`
 /** Words that end in "s" and have no other form in a recipe. Words in "ss" and "ous" need no entry. */
 export const INVARIANT_WORDS = toWordSet(`
   ananas anis asparagus bitters breadcrumbs brussels calvados cassis chablis citrus cornflakes coulis crumbs
-  flakes frais giblets gras greens grits haggis hibiscus hummus humus jus lotus mais molasses oats pastis pois
+  flakes frais giblets gras greens grits haggis hibiscus hummus humus jus lotus mais manis molasses oats octopus pastis pois
   radis schnapps sprinkles
 `)
 

@@ -9,7 +9,7 @@ const ILLUSTRATION_IDS_BY_SHOPPING_CATEGORY = {
   fish: 'salmon',
   bakery: 'bread',
   'dry goods': 'flour',
-  spices: 'hot-spices',
+  spices: 'salt-shaker',
   frozen: 'snowflake-2',
   drinks: 'wine-bottle',
   other: 'basket',
@@ -33,7 +33,7 @@ const ACCENT_COUNT = 2
 const DEFAULT_ACCENT_IDS = ['herbs-bundle', 'wheat', DEFAULT_ILLUSTRATION_ID]
 
 // Most recipes contain these foods, so they are the main drawing only when the title names them.
-const STAPLE_ILLUSTRATION_IDS = new Set(['butter', 'flour', 'garlic', 'herbs-bundle', 'milk-carton', 'raw-egg'])
+const STAPLE_ILLUSTRATION_IDS = new Set(['butter', 'flour', 'garlic', 'herbs-bundle', 'milk-carton', 'fried-eggs'])
 
 export const getShoppingCategoryIllustrationId = shoppingCategory =>
   ILLUSTRATION_IDS_BY_SHOPPING_CATEGORY[shoppingCategory]

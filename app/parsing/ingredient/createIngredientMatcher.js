@@ -1,5 +1,5 @@
 import { pluralizeWord, singularizeWord } from '../../domain/inflection'
-import { EXCLUDED_CATEGORIES_BY_FORM, FORM_SYNONYMS, NEUTRAL_WORDS, PART_WORDS } from './descriptorWords'
+import { EXCLUDED_CATEGORIES_BY_FORM, FORM_SYNONYMS, NEUTRAL_WORDS, PART_WORDS } from './matchingWords'
 import { getNameWords, getNoteDescriptors } from './ingredientName'
 
 // The round trip gives both numbers of a word one stem, even where the singular is ambiguous ("pasties").

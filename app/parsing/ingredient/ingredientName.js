@@ -1,6 +1,6 @@
 import { singularizeWord, toSingular } from '../../domain/inflection'
 import { normalizeText } from '../../domain/normalizeText'
-import { FORM_SYNONYMS, NEUTRAL_PHRASE_PATTERN, NEUTRAL_WORDS } from './descriptorWords'
+import { FORM_SYNONYMS, NEUTRAL_PHRASE_PATTERN, NEUTRAL_WORDS } from './matchingWords'
 
 const PLAIN_WORDS_PATTERN = /^[a-z]+(?: [a-z]+)*$/
 const PARENTHESES_PATTERN = /\([^()]*\)/g
