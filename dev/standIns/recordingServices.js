@@ -61,3 +61,22 @@ export function createRecordingNotifications() {
   }
   return notifications
 }
+
+/** `onShare({ name, mimeType, bytes })` is also called for a text, as a plain text file. */
+export function createRecordingSharing(fileStorage, onShare) {
+  const sharedFiles = []
+  const sharedTexts = []
+  return {
+    sharedFiles,
+    sharedTexts,
+    async shareFile(uri, { mimeType }) {
+      const file = { uri, name: uri.split('/').pop(), mimeType, bytes: fileStorage.readUri(uri) }
+      sharedFiles.push(file)
+      onShare?.(file)
+    },
+    async shareText(text) {
+      sharedTexts.push(text)
+      onShare?.({ name: 'Shared text.txt', mimeType: 'text/plain', bytes: new TextEncoder().encode(text) })
+    },
+  }
+}

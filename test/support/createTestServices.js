@@ -11,6 +11,7 @@ import {
   createRecordingDevice,
   createRecordingHaptics,
   createRecordingNotifications,
+  createRecordingSharing,
 } from '../../dev/standIns/recordingServices'
 import { createShareEmitter } from '../../dev/standIns/shareEmitter'
 import { createTestDatabase } from './standIns/createTestDatabase'
@@ -22,21 +23,6 @@ const FIXTURE_DIRECTORY = 'test/fixtures/pages'
 
 function readFixture(fileName) {
   return Uint8Array.from(readFileSync(path.join(FIXTURE_DIRECTORY, fileName)))
-}
-
-function createRecordingSharing(fileStorage) {
-  const sharedFiles = []
-  const sharedTexts = []
-  return {
-    sharedFiles,
-    sharedTexts,
-    async shareFile(uri, { mimeType }) {
-      sharedFiles.push({ uri, name: path.posix.basename(uri), mimeType, bytes: fileStorage.readUri(uri) })
-    },
-    async shareText(text) {
-      sharedTexts.push(text)
-    },
-  }
 }
 
 /**

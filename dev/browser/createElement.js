@@ -1,0 +1,6 @@
+/** Returns a DOM element with `properties` assigned and `children` (elements or strings) appended. */
+export function createElement(tagName, properties, children = []) {
+  const element = Object.assign(document.createElement(tagName), properties)
+  element.append(...children)
+  return element
+}

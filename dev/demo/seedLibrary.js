@@ -1,0 +1,30 @@
+import { createDraft } from '../../app/parsing/createDraft'
+import { parseIngredientList } from '../../app/parsing/text/parseIngredientList'
+import { RootStore } from '../../app/store/RootStore'
+import { fetchBytes } from '../browser/fileTransfer'
+import { LIBRARIES } from './libraries'
+
+async function storePhoto(store, fileStorage, photoName) {
+  const bytes = await fetchBytes(`/photos/${photoName}`)
+  return store.images.storePhoto(fileStorage.addTemporaryFile(photoName, bytes))
+}
+
+/** Saves the recipes of the library named `libraryName` through the app's own store. */
+export async function seedLibrary(services, libraryName) {
+  const recipes = LIBRARIES[libraryName]
+  if (!recipes) throw new Error(`library must be one of ${Object.keys(LIBRARIES).join(', ')}, not "${libraryName}"`)
+  if (recipes.length === 0) return
+
+  const store = new RootStore(services)
+  await store.open()
+  for (const { ingredients, steps, photoName, isFavorite = false, userNotes = null, ...fields } of recipes) {
+    const draft = createDraft({
+      ...fields,
+      ingredients: parseIngredientList(ingredients),
+      steps: steps.map(text => ({ text })),
+    })
+    const imageUri = photoName ? await storePhoto(store, services.fileStorage, photoName) : null
+    await store.recipes.saveDraft(draft, { source: 'manual', isFavorite, userNotes, imageUri })
+  }
+  await store.close()
+}

@@ -1,0 +1,33 @@
+import { openPreview } from '../support/openPreview.mjs'
+
+const ANIMATION_DURATION_MS = 600
+const SMALL_PHONE = { maxWidth: 340, height: 640 }
+
+// A fixed month keeps the seasonal content the same on every run.
+const DEFAULT_QUERY = { month: '1' }
+
+/** Returns { image, problems }. A scene whose `prepare` fails is still captured, to show where it stopped. */
+export async function captureScene(browser, scene, { colorScheme, width, outputPath }) {
+  const query = { ...DEFAULT_QUERY, ...Object.fromEntries(new URLSearchParams(scene.query)) }
+  const height = scene.height ?? (width <= SMALL_PHONE.maxWidth ? SMALL_PHONE.height : undefined)
+
+  let preview
+  try {
+    preview = await openPreview(browser, { query, colorScheme, width, height })
+  } catch (error) {
+    return { image: null, problems: [error.message] }
+  }
+
+  const { page, problems, close } = preview
+  try {
+    await scene.prepare?.(page)
+  } catch (error) {
+    problems.push(error.message)
+  }
+
+  await page.mouse.move(0, 0)
+  await page.waitForTimeout(ANIMATION_DURATION_MS)
+  const image = await page.screenshot({ path: outputPath })
+  await close()
+  return { image, problems }
+}
