@@ -1,5 +1,5 @@
 import { removeFloatingPointError, roundQuantity } from './roundQuantity'
-import { getUnit } from './units'
+import { convertQuantity, getUnit } from './units'
 
 // Largest first. An amount takes the first unit of which it has at least `minQuantity`.
 const TARGET_UNITS = {
@@ -42,15 +42,11 @@ export function convertAmount(amount, { unitSystem = 'asWritten', gramsPerCup = 
   const needsConversion = unitSystem in TARGET_UNITS && sourceUnit?.system && sourceUnit.system !== unitSystem
   if (!needsConversion || quantity === null) return { quantity, quantityMax, unit }
 
-  const { dimension, size } = unit === 'cup' && gramsPerCup ? { dimension: 'mass', size: gramsPerCup } : sourceUnit
-  const convertQuantity = (value, unitId) => (value * size) / getUnit(unitId).size
-  const { unitId } = TARGET_UNITS[unitSystem][dimension].find(
-    target => convertQuantity(quantity, target.unitId) >= target.minQuantity,
-  )
-  const convertAndRound = value => roundConvertedQuantity(convertQuantity(value, unitId), unitId)
-  return {
-    quantity: convertAndRound(quantity),
-    quantityMax: quantityMax === null ? null : convertAndRound(quantityMax),
-    unit: unitId,
-  }
+  const isWeighed = unit === 'cup' && gramsPerCup > 0
+  const convert = (value, unitId) =>
+    isWeighed ? convertQuantity(value * gramsPerCup, 'g', unitId) : convertQuantity(value, unit, unitId)
+  const targets = TARGET_UNITS[unitSystem][isWeighed ? 'mass' : sourceUnit.dimension]
+  const { unitId } = targets.find(target => convert(quantity, target.unitId) >= target.minQuantity)
+  const convertAndRound = value => (value === null ? null : roundConvertedQuantity(convert(value, unitId), unitId))
+  return { quantity: convertAndRound(quantity), quantityMax: convertAndRound(quantityMax), unit: unitId }
 }

@@ -93,6 +93,11 @@ export function isMeasureUnit(unitId) {
   return UNITS.has(unitId) && UNITS.get(unitId).dimension !== 'count'
 }
 
+/** Converts `quantity` between two known units of one dimension, without rounding. */
+export function convertQuantity(quantity, sourceUnitId, targetUnitId) {
+  return quantity * (UNITS.get(sourceUnitId).size / UNITS.get(targetUnitId).size)
+}
+
 /** Returns the label that agrees with `quantity`. An unknown `unitId` is free text and is returned unchanged. */
 export function formatUnit(unitId, quantity) {
   const unit = getUnit(unitId)

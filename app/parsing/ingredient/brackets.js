@@ -23,7 +23,7 @@ export function separateBrackets(tokens) {
   for (let index = 0; index < tokens.length; index += 1) {
     if (isOpeningBracket(tokens[index])) {
       const closingIndex = findClosingBracket(tokens, index)
-      bracketGroups.push(tokens.slice(index + 1, closingIndex))
+      if (closingIndex > index + 1) bracketGroups.push(tokens.slice(index + 1, closingIndex))
       index = closingIndex
     } else if (!isClosingBracket(tokens[index])) {
       mainTokens.push(tokens[index])

@@ -1,43 +1,63 @@
-const createWordSet = words => new Set(words.split(/\s+/))
+const createWordSet = words => new Set(words.trim().split(/\s+/))
 
-/** What the cook does to an ingredient. A product's own treatment (dried, smoked, ground) is part of its name. */
+/**
+ * What the cook does to an ingredient. A product's own treatment (dried, smoked) is part of its name, and so is
+ * "cooked": 2 cups of cooked rice are not 2 cups of rice, cooked.
+ */
 export const PREPARATION_WORDS = createWordSet(`
   beaten blanched boned broken bruised chilled chopped cleaned cooled cored cracked crumbled crushed cubed cut
   de-seeded debearded deboned defrosted deseeded destemmed deveined diced dissolved divided drained flaked grated
-  grilled halved hulled husked juiced julienned mashed melted minced packed peeled picked pitted pounded pressed
-  pureed quartered rinsed scrubbed seeded separated shaved shelled shredded shucked sieved sifted skinned sliced
-  slivered smashed snipped soaked softened squeezed stemmed stoned strained thawed toasted torn trimmed warmed washed
-  whisked zested room-temperature`)
+  grilled halved hard-boiled hard-cooked hulled husked juiced julienned leveled lukewarm mashed melted minced packed
+  peeled picked pitted pounded pressed pureed quartered riced rinsed room-temperature scalded scrubbed seeded
+  separated shaved shelled shredded shucked sieved sifted skinned sliced slivered smashed snipped soaked soft-boiled
+  softened spooned squeezed stemmed stoned strained thawed toasted torn trimmed warmed washed whisked zested`)
+
+/** A preparation only after a degree word: "freshly ground pepper" is pepper, but "ground ginger" is not ginger. */
+export const GRINDING_WORDS = createWordSet('ground milled')
+
+/** In a can or a jar these name the product: "1 can chopped tomatoes". */
+export const PRESERVED_FORM_WORDS = createWordSet('chopped crushed diced minced peeled pitted pureed sliced')
 
 /** Words that qualify a preparation or a size: "very finely chopped", "extra large". */
 export const DEGREE_WORDS = createWordSet(`
-  coarsely diagonally finely firmly freshly gently lightly loosely roughly slightly thickly thinly tightly very well
-  extra fine thin thick rough`)
+  coarse coarsely diagonally extra fine finely firmly freshly gently lightly loosely rough roughly slightly thick
+  thickly thin thinly tightly very well`)
 
 /** Adjectives that a comma can follow without ending the name: "skinless, boneless chicken". */
 export const LISTED_ADJECTIVES = createWordSet(`
-  boneless skinless bone-in skin-on fresh ripe firm raw cooked uncooked unsalted salted roasted dried frozen sweet
-  cold hot warm plain whole lean organic free-range unsweetened unbleached natural soft crisp dry mild good
-  good-quality unpeeled seedless low-sodium full-fat low-fat young tender tart thick thin flaky creamy smooth`)
+  all-purpose black bone-in boneless canned cold cooked creamy crisp dark dried dry fat-free firm flaky free-range
+  fresh frozen full-fat good good-quality hot lean low-fat low-sodium mild natural organic plain raw red
+  reduced-fat reduced-sodium ripe roasted salted seedless skin-on skinless smooth soft strong sweet tart tender thick
+  thin unbleached uncooked unpeeled unsalted unsweetened unwaxed warm white whole young`)
 
-/** Words that stand for a number: "a few sprigs". */
-export const VAGUE_QUANTITY_WORDS = createWordSet('few several some couple little quelques einige etwas')
+/** A size or preparation word that starts the name of a product, which is bought and matched as such. */
+export const PRODUCT_PHRASES = new Set(
+  `blanched almonds, cracked wheat, crushed chilli, crushed chillies, crushed red, crushed tomatoes, flaked almonds,
+  flaked coconut, little gem, mashed potato, mashed potatoes, medium curry, minced beef, minced chicken, minced lamb,
+  minced meat, minced pork, minced turkey, pressed tofu, shredded coconut, shredded wheat, toasted sesame`.split(
+    /,\s+/,
+  ),
+)
 
-/** Words that can stand between a number and its unit: "2 thick slices", "1 packed cup". */
+/** Words that stand for a number: "a few sprigs", "a drizzle of oil". */
+export const VAGUE_QUANTITY_WORDS = createWordSet(`
+  bit couple dollop drizzle dusting few glug grating grinding little several some sprinkle sprinkling squeeze touch
+  einige etwas quelques peu poco beetje pouco`)
+
+/** Words that can stand between a number and its unit: "2 thick slices", "1 whole clove". */
 export const UNIT_MODIFIERS = createWordSet(`
-  thin thick long short fat good whole full packed loosely lightly firmly tightly very extra fresh healthy hearty
-  plump nice standard regular us imperial metric wide`)
+  fat fresh full good healthy hearty imperial long metric nice plump regular short standard unpeeled us whole wide`)
+
+/** After these, a unit word is the start of a cut of meat: "rib eye", "fillet steak". */
+export const MEAT_CUT_WORDS = createWordSet('chop chops eye eyes loin mignon mignons roast steak steaks')
+
+/** Forms in which a weighed product is sold, other than the package units: "200 g block of feta". */
+export const CONTAINER_WORDS = createWordSet('block blocks brick pouch slab tube')
 
 /** Meal kits write these where a count has no unit: "2 units fennel". */
 export const PLACEHOLDER_UNITS = createWordSet('unit units each ea unidad unidades unidade')
 
 /** Parts that a line names before the amount of the whole: "juice of 1 lemon". */
 export const PART_WORDS = createWordSet(`
-  juice zest rind peel seeds leaves kernels flesh pulp yolk yolks white whites jus zeste saft abrieb schale zumo jugo
-  ralladura succo scorza sap rasp suco sumo raspas`)
-
-/** A size or preparation word that starts the name of a product, which is bought and matched as such. */
-export const PRODUCT_PHRASES = new Set(
-  `minced beef, minced pork, minced lamb, minced meat, minced chicken, minced turkey, crushed red, crushed tomatoes,
-  little gem, cracked wheat, cracked black, shredded wheat, flaked almonds, medium curry`.split(/,\s+/),
-)
+  flesh juice kernels leaves peel pulp rind seeds white whites yolk yolks zest
+  jus zeste saft abrieb schale zumo jugo ralladura succo scorza sap rasp suco sumo raspas`)

@@ -5,39 +5,37 @@ import { buildName, buildNote, groupByRole } from './buildText'
 import { cleanLine } from './cleanLine'
 import { readLeadingAmount } from './readLeadingAmount'
 import { readName } from './readName'
-import { findUnseparatedAmount, readTrailingAmount, readUnitAfterName } from './readTrailingAmount'
+import { readTrailingAmount, readUnitAfterName } from './readTrailingAmount'
 import { assignRole, ROLES } from './tokenRoles'
 
-/** In "2 (6 oz) salmon fillets" the brackets between the count and the name hold the size of one piece. */
-function claimBracketedSize(mainTokens, bracketGroups, amount) {
-  const [group] = bracketGroups
-  if (!group?.length || amount.quantity === null || isMeasureUnit(amount.unit)) return
-  const firstWord = mainTokens.find(
-    token =>
-      token.role === ROLES.name || (token.role === ROLES.amount && amount.unit && token === mainTokens[amount.end - 1]),
-  )
-  if (firstWord && group[0].startOffset < firstWord.startOffset) assignRole(group, 0, group.length, ROLES.pieceSize)
+/** In "2 (6 oz) salmon fillets" the brackets that directly follow the count hold the size of one piece. */
+function claimBracketedSize(mainTokens, group) {
+  const wordIndex = mainTokens.findIndex(token => token.startOffset > group[0].startOffset)
+  const followsCount = mainTokens[wordIndex - 1]?.isNumeric && mainTokens[wordIndex - 1].role === ROLES.amount
+  if (followsCount) assignRole(group, 0, group.length, ROLES.pieceSize)
 }
 
-function readAmountAndName(mainTokens, bracketGroups) {
+/** Assigns the roles of the amount's and the name's tokens, and returns the amount. */
+function claimAmountAndName(tokens) {
+  const { mainTokens, bracketGroups } = separateBrackets(tokens)
   const amount = readLeadingAmount(mainTokens)
-  if (amount.quantity === null && amount.unit === null) {
-    const amountIndex = findUnseparatedAmount(mainTokens, amount.end)
-    const nameEnd = readName(amountIndex === -1 ? mainTokens : mainTokens.slice(0, amountIndex), amount.end)
-    return readTrailingAmount(mainTokens, nameEnd, bracketGroups) ?? amount
+  const nameEnd = readName(mainTokens, amount)
+  if (amount.quantity === null) {
+    return (amount.unit ? null : readTrailingAmount(mainTokens, nameEnd, bracketGroups)) ?? amount
   }
 
-  const nameEnd = readName(mainTokens, amount.end)
-  claimBracketedSize(mainTokens, bracketGroups, amount)
+  if (bracketGroups.length > 0 && !isMeasureUnit(amount.unit)) claimBracketedSize(mainTokens, bracketGroups[0])
   return amount.unit ? amount : { ...amount, unit: readUnitAfterName(mainTokens, nameEnd) }
 }
 
-/** Returns `{ quantity, quantityMax, unit, name, note }` for one ingredient line, with null for each absent part. */
+/**
+ * Returns `{ quantity, quantityMax, unit, name, note }` for one ingredient line, with null for each absent part. The
+ * note is everything that is neither the first amount nor the name. Takes linear time and does not throw.
+ */
 export function parseIngredientLine(line) {
   const text = cleanLine(line)
   const tokens = tokenize(text)
-  const { mainTokens, bracketGroups } = separateBrackets(tokens)
-  const { quantity, quantityMax, unit } = readAmountAndName(mainTokens, bracketGroups)
+  const { quantity, quantityMax, unit } = claimAmountAndName(tokens)
   const runs = groupByRole(tokens)
   return { quantity, quantityMax, unit, name: buildName(text, runs), note: buildNote(text, runs, unit) }
 }

@@ -1,111 +1,127 @@
-import { isDash, readDimensions } from '../../domain/quantities/text/readAmount'
+import { isDash, isMultiplicationSign, readSimpleAmount } from '../../domain/quantities/text/readAmount'
 import { readUnit } from '../../domain/quantities/text/readUnit'
 import { isAttached } from '../../domain/quantities/text/tokenize'
-import { COMMENT_WORDS, PARTITIVE_WORDS, SIZE_WORDS } from '../../domain/quantities/text/vocabulary'
-import { getUnit } from '../../domain/quantities/units'
-import { DEGREE_WORDS, LISTED_ADJECTIVES, PREPARATION_WORDS, PRODUCT_PHRASES } from './descriptorWords'
-import { skipSize } from './readSecondAmounts'
+import { COMMENT_WORDS, PARTITIVE_WORDS } from '../../domain/quantities/text/vocabulary'
+import { getUnit, isMeasureUnit } from '../../domain/quantities/units'
+import { CONTAINER_WORDS, LISTED_ADJECTIVES, PRESERVED_FORM_WORDS } from './descriptorWords'
+import { isConjunction, skipDescriptors } from './skipDescriptors'
 import { assignRole, ROLES, skipWhile } from './tokenRoles'
 
-const SEPARATORS = new Set([',', ';', ':', '*', '†', '!', '=', '+', '…'])
-const CONJUNCTIONS = new Set(['and', 'or', '&', 'then', 'to', ',', '/'])
-const ALTERNATIVE_COMMENT_WORDS = new Set(['more', 'less', 'so', 'to', 'as', 'a', 'other', 'any', 'use', 'about'])
+const SEPARATORS = new Set([',', ';', ':', '*', '†', '!', '=', '+', '…', '—', '→'])
+const FILLER_WORDS = new Set([',', '.', ':', '-', '–', '—', '/', 'a', 'an', 'the'])
+// "or" starts a comment before these, and otherwise joins two names: "chicken or vegetable stock".
+const ALTERNATIVE_COMMENT_WORDS = new Set('a about an any as enough less more other so to two use your'.split(' '))
+const WORDS_AFTER_PREPARATION = new Set(['and', 'or', '&', 'in', 'with', 'on', 'of', 'until', 'overnight', 'up'])
+const PRESERVE_UNITS = new Set(['can', 'jar'])
+const MAX_ABBREVIATION_LENGTH = 3
+// A larger number at the end of a name is a grade: "Mehl Type 405".
+const MAX_TRAILING_COUNT = 24
 
-const isPreparationWord = word =>
-  PREPARATION_WORDS.has(word) ||
-  (word.includes('-') &&
-    PREPARATION_WORDS.has(word.slice(word.lastIndexOf('-') + 1)) &&
-    DEGREE_WORDS.has(word.slice(0, word.indexOf('-'))))
-
-/** Returns the index after one size or preparation at `index` ("large", "very finely chopped"), or `index`. */
-function skipDescriptor(tokens, index) {
-  const MAX_DEGREE_WORD_COUNT = 4
-  const wordIndex = skipWhile(
-    tokens,
-    index,
-    (token, tokenIndex) => tokenIndex < index + MAX_DEGREE_WORD_COUNT && DEGREE_WORDS.has(token.word),
-  )
-  const word = tokens[wordIndex]?.word ?? ''
-  if (SIZE_WORDS.has(word) || isPreparationWord(word)) {
-    return PRODUCT_PHRASES.has(`${word} ${tokens[wordIndex + 1]?.word}`) ? index : wordIndex + 1
-  }
-  if (word === 'room' && tokens[wordIndex + 1]?.word.startsWith('temp')) return wordIndex + 2
-  return tokens[index]?.isNumeric ? (readDimensions(tokens, index) ? skipSize(tokens, index) : index) : index
-}
-
-/** Returns the index after a list of descriptors: "peeled, cored and thinly sliced". */
-function skipDescriptors(tokens, start) {
-  let end = start
-  let index = start
-  for (let next = skipDescriptor(tokens, index); next > index; next = skipDescriptor(tokens, index)) {
-    end = next
-    index = skipWhile(tokens, end, token => CONJUNCTIONS.has(token.word))
-  }
+/** Claims the words that only join an amount to its name: "of", "de". Returns the next index. */
+function claimFiller(tokens, start) {
+  // A capital marks a proper name: "Van Houten cocoa".
+  const isFiller = ({ text, word }) =>
+    FILLER_WORDS.has(word) || word === 'of' || (PARTITIVE_WORDS.has(word) && text[0] === word[0])
+  const end = skipWhile(tokens, start, isFiller)
+  assignRole(tokens, start, end, ROLES.amount)
   return end
 }
 
-/** Returns the index after the container of a measured amount: the "tin of" in "400g tin of tomatoes". */
-function skipContainer(tokens, index) {
-  const match = readUnit(tokens, index)
-  if (!match || match.end === tokens.length || SEPARATORS.has(tokens[match.end].word)) return index
-  const isContainer = getUnit(match.unit).isPackage || match.unit === 'piece'
-  return isContainer || tokens[match.end].word === 'of' ? match.end : index
+/** Reads the container of a measured amount, "400g tin", or a second one, "2 cans or bottles". */
+function readContainer(tokens, start, unitId) {
+  const isAlternative = tokens[start]?.word === 'or'
+  if (!isAlternative && !isMeasureUnit(unitId)) return null
+
+  const index = isAlternative ? start + 1 : start
+  const match = CONTAINER_WORDS.has(tokens[index]?.word) ? { unit: 'package', end: index + 1 } : readUnit(tokens, index)
+  if (!match || match.end === tokens.length || SEPARATORS.has(tokens[match.end].word)) return null
+  const isContainer = getUnit(match.unit).isPackage || match.unit === 'piece' || tokens[match.end].word === 'of'
+  return isContainer ? match : null
 }
 
-function findNameStart(tokens, start) {
-  const skipFiller = index => {
-    const end = skipWhile(
-      tokens,
-      index,
-      ({ word }) =>
-        word === ',' ||
-        word === '.' ||
-        word === ':' ||
-        word === '-' ||
-        (index > 0 && (PARTITIVE_WORDS.has(word) || word === 'a' || word === 'an' || word === 'the')),
-    )
-    assignRole(tokens, index, end, ROLES.amount)
-    return end
-  }
-  const containerIndex = skipFiller(start)
-  const descriptorIndex = skipFiller(start > 0 ? skipContainer(tokens, containerIndex) : containerIndex)
-  const nameIndex = skipWhile(tokens, skipDescriptors(tokens, descriptorIndex), token => CONJUNCTIONS.has(token.word))
-  return nameIndex < tokens.length ? nameIndex : descriptorIndex
+/** Returns the index of the name's first word, after any container, size and preparation. */
+function findNameStart(tokens, { unit, end }) {
+  const containerIndex = end > 0 ? claimFiller(tokens, end) : 0
+  const container = readContainer(tokens, containerIndex, unit)
+  const start = container ? claimFiller(tokens, container.end) : containerIndex
+  if (PRESERVE_UNITS.has(container?.unit ?? unit) && PRESERVED_FORM_WORDS.has(tokens[start]?.word)) return start
+
+  const nameIndex = skipWhile(
+    tokens,
+    skipDescriptors(tokens, start),
+    token => isConjunction(token) || token.word === 'of',
+  )
+  return nameIndex < tokens.length ? nameIndex : start
+}
+
+/** A number ends the name when it is an amount ("Flour 200 g", "Eggs x2"), but not in "type 00 flour". */
+function startsAmount(tokens, index) {
+  if (isMultiplicationSign(tokens[index])) return tokens[index + 1]?.isNumeric === true
+  const amount = tokens[index].isNumeric && !isAttached(tokens, index) ? readSimpleAmount(tokens, index) : null
+  if (!amount) return false
+  return (
+    amount.unit !== null ||
+    (amount.end === tokens.length && amount.quantity > 0 && amount.quantity <= MAX_TRAILING_COUNT)
+  )
 }
 
 function startsComment(tokens, index) {
   const { word } = tokens[index]
-  if (SEPARATORS.has(word) || COMMENT_WORDS.has(word)) return true
-  if (isDash(tokens[index])) return !(isAttached(tokens, index) && isAttached(tokens, index + 1))
-  if (word === '.') return !isAttached(tokens, index + 1) && tokens[index - 1].word.length > 3
   const nextToken = tokens[index + 1]
+  if (SEPARATORS.has(word) || COMMENT_WORDS.has(word)) return true
+  if (isDash(tokens[index])) return !isAttached(tokens, index)
+  if (word === '.') return !isAttached(tokens, index + 1) && tokens[index - 1].word.length > MAX_ABBREVIATION_LENGTH
+  if (word === 'or' || word === 'and' || word === 'in' || word === 'with') {
+    return !nextToken || nextToken.isNumeric || (word === 'or' && ALTERNATIVE_COMMENT_WORDS.has(nextToken.word))
+  }
+  return startsAmount(tokens, index)
+}
+
+/** A preparation ends the name when no further name follows it: "2 onions finely chopped". */
+function isTrailingDescriptor(tokens, descriptorEnd) {
+  if (descriptorEnd === tokens.length) return true
+  const { word, isNumeric } = tokens[descriptorEnd]
   return (
-    (word === 'or' || word === 'and') &&
-    nextToken !== undefined &&
-    (nextToken.isNumeric || ALTERNATIVE_COMMENT_WORDS.has(nextToken.word))
+    isNumeric ||
+    WORDS_AFTER_PREPARATION.has(word) ||
+    word.endsWith('ly') ||
+    word.endsWith('wise') ||
+    startsComment(tokens, descriptorEnd)
   )
 }
 
-/**
- * Claims the name, which starts after the descriptors at `start` and ends at the first comment. Returns the index after
- * its last token.
- */
-export function readName(tokens, start) {
-  let index = findNameStart(tokens, start)
-  let hasNoun = false
-  while (index < tokens.length) {
-    const token = tokens[index]
-    const descriptorEnd = hasNoun ? skipDescriptor(tokens, index) : skipDescriptors(tokens, index)
-    if (descriptorEnd > index && descriptorEnd < tokens.length && !hasNoun && index > start) {
-      index = descriptorEnd
-      continue
-    }
-    if (hasNoun && descriptorEnd > index && !SIZE_WORDS.has(token.word) && tokens[index - 1].word !== 'or') break
-    const isAdjectiveComma = !hasNoun && token.word === ','
-    if (!isAdjectiveComma && startsComment(tokens, index) && (hasNoun || index > start)) break
-    token.role = ROLES.name
-    hasNoun ||= !isAdjectiveComma && !LISTED_ADJECTIVES.has(token.word)
-    index += 1
+/** Claims the adjectives that open the name, without a size or preparation among them: "fresh chopped parsley". */
+function claimAdjectives(tokens, start) {
+  let index = start
+  while (LISTED_ADJECTIVES.has(tokens[index]?.word)) {
+    tokens[index].role = ROLES.name
+    const hasComma = tokens[index + 1]?.word === ','
+    const nextIndex = skipDescriptors(tokens, hasComma ? index + 2 : index + 1)
+    const wordIndex = tokens[nextIndex]?.word === ',' ? nextIndex + 1 : nextIndex
+    if (wordIndex >= tokens.length || startsComment(tokens, wordIndex)) return index + 1
+    if (hasComma) tokens[index + 1].role = ROLES.name
+    index = wordIndex
   }
   return index
+}
+
+/** Returns the index after the name's word or inner descriptor at `index`, or `index` when the name ends there. */
+function skipNamePart(tokens, index) {
+  const descriptorEnd = skipDescriptors(tokens, index)
+  if (descriptorEnd > index) return isTrailingDescriptor(tokens, descriptorEnd) ? index : descriptorEnd
+  return startsComment(tokens, index) ? index : index + 1
+}
+
+/** Claims the name, which starts after `amount` and ends at the first comment. Returns the index after the name. */
+export function readName(tokens, amount) {
+  const start = findNameStart(tokens, amount)
+  const nounIndex = claimAdjectives(tokens, start)
+  let end = nounIndex === start ? Math.min(start + 1, tokens.length) : nounIndex
+  while (end < tokens.length) {
+    const nextIndex = skipNamePart(tokens, end)
+    if (nextIndex === end) break
+    end = nextIndex
+  }
+  assignRole(tokens, nounIndex, end, ROLES.name)
+  return end
 }

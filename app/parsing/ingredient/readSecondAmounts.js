@@ -1,10 +1,12 @@
+import { removeFloatingPointError } from '../../domain/quantities/roundQuantity'
 import {
+  isRemainder,
   readAmount,
   readDimensions,
   readSimpleAmount,
   skipRangeSeparator,
 } from '../../domain/quantities/text/readAmount'
-import { isMeasureUnit } from '../../domain/quantities/units'
+import { convertQuantity, getUnit, isMeasureUnit } from '../../domain/quantities/units'
 import { assignRole, ROLES } from './tokenRoles'
 
 const EQUIVALENT_SEPARATORS = new Set(['/', '|', '=', 'or'])
@@ -34,44 +36,44 @@ export function skipSize(tokens, start) {
   return measurement ? skipEquivalents(tokens, measurement.end) : start
 }
 
-/** Reads the ounces of "1lb 2oz" or the "plus 2 tbsp" of "1 cup plus 2 tbsp". Returns the next index. */
-function readAdjustment(tokens, start) {
-  const hasAdjustmentWord = ADJUSTMENT_WORDS.has(tokens[start]?.word)
-  const amount = readSimpleAmount(tokens, hasAdjustmentWord ? start + 1 : start)
-  if (!amount?.unit || !(hasAdjustmentWord || tokens[start].isNumeric)) return start
+/** Returns the upper end in the unit of `amount` when `nextAmount` closes a range ("800g - 1kg"), or null. */
+function getRangeEnd(amount, nextAmount) {
+  const unit = getUnit(amount.unit)
+  const nextUnit = getUnit(nextAmount.unit)
+  const isComparable =
+    unit === nextUnit ||
+    (isMeasureUnit(amount.unit) && unit.dimension === nextUnit.dimension && unit.system === nextUnit.system)
+  if (!isComparable || amount.quantityMax !== null) return null
 
-  const previousUnit = tokens[start - 1].word
-  const isOuncesAfterPounds = !hasAdjustmentWord && amount.unit === 'oz' && /^(?:lb|pound)/.test(previousUnit)
-  assignRole(tokens, start, amount.end, isOuncesAfterPounds ? ROLES.addedAmount : ROLES.secondAmount)
-  return amount.end
+  const quantityMax = removeFloatingPointError(convertQuantity(nextAmount.quantity, nextAmount.unit, amount.unit))
+  return quantityMax > amount.quantity ? quantityMax : null
 }
 
-function readEquivalents(tokens, start) {
-  const end = skipEquivalents(tokens, start)
-  assignRole(tokens, start, end, ROLES.secondAmount)
-  return end
+/** Claims one further amount at `amount.end`, with the word that links it. Returns the extended amount or null. */
+function readSecondAmount(tokens, amount, isFirst) {
+  const start = amount.end
+  const rangeIndex = skipRangeSeparator(tokens, start)
+  const hasLink = EQUIVALENT_SEPARATORS.has(tokens[start]?.word) || ADJUSTMENT_WORDS.has(tokens[start]?.word)
+  const index = hasLink ? start + 1 : rangeIndex
+  const nextAmount = index > start || tokens[index]?.isNumeric ? readSimpleAmount(tokens, index) : null
+  if (!nextAmount?.unit) return null
+
+  const quantityMax = rangeIndex > start ? getRangeEnd(amount, nextAmount) : null
+  const isAdded = isFirst && index === start && isRemainder(amount, nextAmount)
+  const noteRole = isAdded ? ROLES.addedAmount : ROLES.secondAmount
+  assignRole(tokens, start, nextAmount.end, quantityMax === null ? noteRole : ROLES.amount)
+  return { ...amount, quantityMax: quantityMax ?? amount.quantityMax, end: nextAmount.end }
 }
 
-/** Reads the upper end of a range that repeats its unit: "250g - 400g". */
-function readRepeatedUnitRange(tokens, start, amount) {
-  const maxIndex = skipRangeSeparator(tokens, start)
-  const maxAmount = maxIndex > start ? readSimpleAmount(tokens, maxIndex) : null
-  if (!maxAmount?.unit) return null
-
-  const isRange = maxAmount.unit === amount.unit && maxAmount.quantity > amount.quantity
-  assignRole(tokens, start, maxAmount.end, isRange ? ROLES.amount : ROLES.secondAmount)
-  return { quantityMax: isRange ? maxAmount.quantity : amount.quantityMax, end: maxAmount.end }
-}
-
-/** Extends `amount` over the amounts that directly follow its unit. The first amount wins; the others join the note. */
-export function readSecondAmounts(tokens, amount) {
-  const adjacentRange = readRepeatedUnitRange(tokens, amount.end, amount)
-  const end = readEquivalents(tokens, readAdjustment(tokens, adjacentRange?.end ?? amount.end))
-  const range = adjacentRange || end === amount.end ? null : readRepeatedUnitRange(tokens, end, amount)
-  return {
-    quantity: amount.quantity,
-    quantityMax: (adjacentRange ?? range ?? amount).quantityMax,
-    unit: amount.unit,
-    end: range ? readEquivalents(tokens, range.end) : end,
+/**
+ * Extends `firstAmount` over the amounts that follow its unit: "200g/7oz", "1 cup plus 2 tbsp", "1lb 2oz". The first
+ * amount wins and the others join the note, except the upper end of a range.
+ */
+export function readSecondAmounts(tokens, firstAmount) {
+  let amount = firstAmount
+  for (;;) {
+    const extendedAmount = readSecondAmount(tokens, amount, amount === firstAmount)
+    if (!extendedAmount) return amount
+    amount = extendedAmount
   }
 }

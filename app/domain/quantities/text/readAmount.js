@@ -1,4 +1,5 @@
-import { readNumber } from './readNumber'
+import { convertQuantity } from '../units'
+import { DOZEN, readNumber } from './readNumber'
 import { readUnit, skipPeriod } from './readUnit'
 import { isAttached } from './tokenize'
 import { RANGE_WORDS } from './vocabulary'
@@ -6,7 +7,12 @@ import { RANGE_WORDS } from './vocabulary'
 const DASHES = new Set(['-', '–', '—', '−', '‐', '‑', '~'])
 const MULTIPLICATION_SIGNS = new Set(['x', '×', '*', 'by'])
 const LENGTH_UNIT_PATTERN = /^(?:inch|inches|in|cm|mm|centimet(?:er|re)s?|millimet(?:er|re)s?|["”″])(?:-|$)/
-const OUNCES_PER_POUND = 16
+const SPELLED_LENGTH_PATTERN = /^(?:quarter|half|one|two|three|four|six)-inch/
+const MAX_DIMENSION_COUNT = 3
+const REMAINDER_UNITS = new Map([
+  ['lb', 'oz'],
+  ['pint', 'floz'],
+])
 
 export const isDash = token => DASHES.has(token?.word)
 
@@ -29,9 +35,9 @@ export function readQuantity(tokens, index) {
   if (!maxNumber || maxNumber.value < number.value)
     return { quantity: number.value, quantityMax: null, end: number.end }
 
-  // "2 to 3 dozen".
-  const quantity =
-    maxNumber.isDozen && !number.isDozen && number.value * 12 < maxNumber.value ? number.value * 12 : number.value
+  // In "2 to 3 dozen" both ends are dozens; in "6 to 1 dozen" only the upper end is.
+  const sharesDozen = maxNumber.isDozen && !number.isDozen && number.value * DOZEN < maxNumber.value
+  const quantity = sharesDozen ? number.value * DOZEN : number.value
   return { quantity, quantityMax: maxNumber.value > quantity ? maxNumber.value : null, end: maxNumber.end }
 }
 
@@ -51,17 +57,25 @@ export function readSimpleAmount(tokens, index) {
   }
 }
 
-/** Like `readSimpleAmount`, but reads pounds followed by ounces ("1lb 2oz") as one amount. */
+/** Returns true when `amount` continues `previousAmount` in a smaller unit: "1lb 2oz", "1 pint 6 fl oz". */
+export function isRemainder(previousAmount, amount) {
+  return previousAmount.quantityMax === null && REMAINDER_UNITS.get(previousAmount.unit) === amount?.unit
+}
+
+/** Like `readSimpleAmount`, but adds a remainder in a smaller unit: "1lb 2oz" is 1.125 lb. */
 export function readAmount(tokens, index) {
   const amount = readSimpleAmount(tokens, index)
-  const ounces = amount?.unit === 'lb' && amount.quantityMax === null ? readSimpleAmount(tokens, amount.end) : null
-  if (ounces?.unit !== 'oz') return amount
-  return { ...amount, quantity: amount.quantity + ounces.quantity / OUNCES_PER_POUND, end: ounces.end }
+  const remainder = REMAINDER_UNITS.has(amount?.unit) ? readSimpleAmount(tokens, amount.end) : null
+  if (!remainder || !isRemainder(amount, remainder)) return amount
+
+  const quantity = amount.quantity + convertQuantity(remainder.quantity, remainder.unit, amount.unit)
+  return { ...amount, quantity, end: remainder.end }
 }
 
 /** Reads a length or an area at `index`: "2-inch", "5cm", "9 x 13 inch". Returns `{ end }` or null. */
 export function readDimensions(tokens, index) {
-  const MAX_DIMENSION_COUNT = 3
+  if (SPELLED_LENGTH_PATTERN.test(tokens[index]?.word ?? '')) return { end: index + 1 }
+
   let end = index
   for (let dimensionCount = 0; dimensionCount < MAX_DIMENSION_COUNT; dimensionCount += 1) {
     const range = readQuantity(tokens, end)

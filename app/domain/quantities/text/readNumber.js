@@ -3,6 +3,8 @@ import { readUnit } from './readUnit'
 import { isAttached } from './tokenize'
 import { NUMBER_WORD_VALUES } from './vocabulary'
 
+export const DOZEN = 12
+
 const MAX_NUMBER_LENGTH = 24
 const INTEGER_PATTERN = /^\d+$/
 const AMBIGUOUS_SEPARATOR_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/
@@ -10,7 +12,6 @@ const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}(?:([.,])\d{3})(?:\2\d{3})*)(?:(?!
 const SLASHES = new Set(['/', '⁄', '∕'])
 const MIXED_NUMBER_JOINERS = new Set(['and', '&', '+', '-', 'et', 'e', 'y'])
 const ARTICLES = new Set(['a', 'an'])
-const DOZEN = 12
 const FRACTION_NOUN_VALUES = new Map([
   ['thirds', 1 / 3],
   ['quarters', 1 / 4],

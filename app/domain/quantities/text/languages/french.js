@@ -24,6 +24,6 @@ export const FRENCH = {
   partitiveWords: "de, d'",
   approximationWords: 'environ, env',
   perItemWords: 'chacun, chacune',
-  sizeWords: 'gros, grosse, grosses, grand, grands, grande, grandes, petite, petites, belle, belles, bonne',
+  sizeWords: 'gros, grosse, grosses, grands, grande, grandes, petite, petites, belle, belles, bonne',
   commentWords: 'pour, selon, facultatif',
 }
