@@ -1,4 +1,4 @@
-const toWordSet = text => new Set(text.trim().split(/\s+/))
+import { createWordSet } from './createWordSet'
 
 /** Plurals that the suffix rules do not produce or do not reverse, by singular. */
 export const IRREGULAR_PLURALS = new Map([
@@ -20,20 +20,20 @@ export const IRREGULAR_PLURALS = new Map([
 ])
 
 /** Singulars that end in "e" although their plural looks like "berries", "peaches" or "potatoes". */
-export const SINGULARS_ENDING_IN_E = toWordSet(`
+export const SINGULARS_ENDING_IN_E = createWordSet(`
   aloe blondie brie brioche brownie calorie cookie ganache hoagie mousse pie potpie quiche roe sloe smoothie tie
   veggie
 `)
 
 /** Words that end in "s" and have no other form in a recipe. Words in "ss" and "ous" need no entry. */
-export const INVARIANT_WORDS = toWordSet(`
+export const INVARIANT_WORDS = createWordSet(`
   ananas anis asparagus bitters breadcrumbs brussels calvados cassis chablis citrus cornflakes coulis crumbs
   flakes frais giblets gras greens grits haggis hibiscus hummus humus jus lotus mais manis molasses oats octopus pastis pois
   radis schnapps sprinkles
 `)
 
 /** Nouns that take no plural ending after a count. */
-export const MASS_NOUNS = toWordSet(`
+export const MASS_NOUNS = createWordSet(`
   allspice anise arugula bacon barley basil beef bran brandy bread broccoli broccolini broth bulgur butter
   buttermilk calamari cardamom caviar cayenne celeriac celery chard cheddar cheese chervil chicory choi chocolate
   chorizo choy cilantro cinnamon cocoa cod coffee coriander corn cornflour cornmeal cornstarch crabmeat cream cumin
