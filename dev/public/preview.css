@@ -3,6 +3,7 @@
   --surface: #efede3;
   --text: #292521;
   --primary: #a94a28;
+  --inverse-primary: #eb9877;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -11,6 +12,7 @@
     --surface: #2a2722;
     --text: #f3f0e7;
     --primary: #eb9877;
+    --inverse-primary: #a94a28;
   }
 }
 
@@ -100,15 +102,15 @@ body > [style*='safe-area-inset'] {
 
 .snackbar {
   position: fixed;
-  inset: auto 12px 116px;
+  inset: auto 12px 124px;
   display: flex;
   align-items: center;
   gap: 8px;
   padding: 0 8px 0 16px;
   border-radius: 6px;
-  background: #332f29;
+  background: var(--text);
   box-shadow: 0 3px 10px #0005;
-  color: #f3f0e7;
+  color: var(--surface);
   font: 14px/20px system-ui;
 }
 
@@ -130,7 +132,7 @@ body > [style*='safe-area-inset'] {
 }
 
 .snackbar button {
-  color: #eb9877;
+  color: var(--inverse-primary);
 }
 
 .chooser {

@@ -2,7 +2,7 @@
 const LOAD_TIMEOUT_MS = 300_000
 const STARTUP_TIMEOUT_MS = 90_000
 const ACTION_TIMEOUT_MS = 20_000
-const METRO_SOCKET_PATHS = ['/hot', '/message']
+const METRO_SOCKET_PATHS = ['/hot', '/message', '/expo-dev-plugins/broadcast']
 
 /** Waits until the app hides its splash screen. */
 async function waitForApp(page) {
