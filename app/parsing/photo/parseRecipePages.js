@@ -1,6 +1,8 @@
-import { parseRecipeText } from '../text/parseRecipeText'
+import { parseRecipeLines } from '../text/parseRecipeLines'
+import { readPageLines } from './readPageLines'
+import { readRecognizedIngredient } from './readRecognizedIngredient'
 
-/** Returns the draft of the recipe on the recognized `pages`, or null when they hold none. */
+/** Returns the draft of the recipe on the recognized `pages`, each { lines, frames }, or null when they hold none. */
 export function parseRecipePages(pages) {
-  return parseRecipeText(pages.flatMap(page => page.lines).join('\n'))
+  return parseRecipeLines(pages.flatMap(readPageLines), readRecognizedIngredient)
 }

@@ -1,0 +1,76 @@
+import { parseIngredientLine } from '../ingredient/parseIngredientLine'
+import { parseUnit } from '../ingredient/parseUnit'
+import { countWords, isFoodWord, SIZES, splitWords, STAPLES } from '../text/vocabulary'
+
+const REPAIRED = 'amount-repaired'
+const DOUBTFUL = 'amount-doubtful'
+const MISSING = 'amount-missing'
+
+// Fractions whose slash recognition drops: "14" for ¼.
+const SLASHLESS_FRACTION = '(12|14|34|13|23|18)'
+const FRACTIONAL_UNIT = '(?:cup|c\\.|tsp|teaspoon|tablespoon|pound|pint|quart|stick)(?![a-z])'
+const FRACTIONAL_UNITS = '(?:cups?|tsps?|teaspoons?|tbsps?|tablespoons?|pounds?|lbs?)\\b'
+const FRACTION_SHAPE = "[%¥VY\\\\/'‘’]"
+
+const insertSlash = digits => `${digits[0]}/${digits[1]}`
+
+// The first match applies. Each is [pattern, replacement, warningCode].
+const AMOUNT_REPAIRS = [
+  [/^[lI|!](?=\/\d| ?\d|[ ¼-¾]|(?:tsp|tbsp|cup|kg|lb)\b)/, '1', REPAIRED],
+  [/^L(?= \p{L})/u, '1', REPAIRED],
+  [/^(\d)([123]\/[2348])(?!\d)/, '$1 $2', REPAIRED],
+  [/^(?:1?[%¥VY]|\/)([2348])(?= ?\p{L})/u, '1/$1', REPAIRED],
+  [new RegExp(`^${SLASHLESS_FRACTION}(?= ?${FRACTIONAL_UNIT})`, 'i'), insertSlash, REPAIRED],
+  [
+    new RegExp(`^([1-4]) ?${SLASHLESS_FRACTION}(?= ?${FRACTIONAL_UNITS})`, 'i'),
+    (_, whole, digits) => `${whole} ${insertSlash(digits)}`,
+    REPAIRED,
+  ],
+  // The shape says that a fraction was printed, but not which. A half is the commonest.
+  [new RegExp(`^1%(?= ?${FRACTIONAL_UNIT})`, 'i'), '1/2', DOUBTFUL],
+  [
+    new RegExp(`^([1-9]) ?(?:${FRACTION_SHAPE}{1,2}[,aes]?|y)(?= |${FRACTIONAL_UNITS})(?! (?:milk|fat|cocoa|\\d))`),
+    '$1 1/2',
+    DOUBTFUL,
+  ],
+  [new RegExp(`^(?:${FRACTION_SHAPE}{1,2}[,aes]?(?= )|[y$¢](?= )|%)`), '1/2 ', DOUBTFUL],
+  [/^[OC](?=\d)/, '', DOUBTFUL],
+]
+
+// These stand without a number: "Pinch of salt".
+const SELF_COUNTING_UNITS = new Set(['pinch', 'dash', 'splash', 'handful', 'knob', 'bunch', 'sprig', 'drop', 'leaf'])
+const MAX_PLAUSIBLE_QUANTITIES = { tsp: 10, tbsp: 11, cup: 12, lb: 12, kg: 10, l: 10, g: 5000, ml: 5000, oz: 64 }
+const MAX_PLAUSIBLE_COUNT = 60
+const SINGULAR_AFTER_PLURAL_PATTERN = /^(?:[2-9]|\d\d) ?(?:cup|teaspoon|tablespoon|pound) /i
+const PLURAL_AFTER_ONE_PATTERN = /^1 ?(?:cups|teaspoons|tablespoons|pounds|ounces)\b/i
+const SLASHLESS_COUNT_PATTERN = new RegExp(`^${SLASHLESS_FRACTION} `)
+
+function isImplausible(text, { quantity, unit, name }) {
+  if (quantity === 0 || quantity > (MAX_PLAUSIBLE_QUANTITIES[unit] ?? MAX_PLAUSIBLE_COUNT)) return true
+  if (SINGULAR_AFTER_PLURAL_PATTERN.test(text) || PLURAL_AFTER_ONE_PATTERN.test(text)) return true
+  // "12 onion" was "½ onion".
+  return !unit && SLASHLESS_COUNT_PATTERN.test(text) && !splitWords(name ?? '').some(word => word.endsWith('s'))
+}
+
+function isAmountLost(row) {
+  const words = splitWords(row.text)
+  const unit = words.slice(0, 2).map(parseUnit).find(Boolean)
+  if (unit && words.length > 1) return !SELF_COUNTING_UNITS.has(unit)
+  if (countWords(words, STAPLES) > 0) return false
+
+  const startsWithStrayMark = /^\S{1,2} /.test(row.text) && !/^an? /i.test(row.text) && words.some(isFoodWord)
+  return row.isTableRow || startsWithStrayMark || (SIZES.has(words[0]) && /^\p{Ll}/u.test(row.text))
+}
+
+function getWarningCode(row, text, ingredient) {
+  if (ingredient.quantity === null) return isAmountLost(row) ? MISSING : null
+  return isImplausible(text, ingredient) ? DOUBTFUL : null
+}
+
+/** Parses an ingredient `row` of recognized text. Adds a `warningCode` when the amount is repaired, doubtful or lost. */
+export function readRecognizedIngredient(row) {
+  const [pattern, replacement, repairCode = null] = AMOUNT_REPAIRS.find(([pattern]) => pattern.test(row.text)) ?? []
+  const text = pattern ? row.text.replace(pattern, replacement) : row.text
+  const ingredient = parseIngredientLine(text)
+  return { ...ingredient, warningCode: getWarningCode(row, text, ingredient) ?? repairCode }
+}

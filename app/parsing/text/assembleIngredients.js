@@ -1,0 +1,108 @@
+import { hasMarker, startsBlock } from './createLine'
+import { sumEvidence } from './evidence'
+import { joinWrappedText, splitIntoRuns } from './sequences'
+import { CONNECTIVES, REMARKS, STAPLES } from './vocabulary'
+
+const MIN_INDENT_EM = 0.45
+const MAX_ROW_LINE_COUNT = 6
+const MAX_SUBHEADING_WORD_COUNT = 5
+const MIN_MARKED_RATIO = 0.4
+
+const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0
+const getIndent = (line, row) => [...row.slice(1), line].reduce((indentEm, rowLine) => indentEm + rowLine.indentEm, 0)
+const isIndented = (line, row) => getIndent(line, row) > MIN_INDENT_EM
+
+function hasOpenParenthesis(row) {
+  const text = row.map(line => line.text).join('')
+  return countMatches(text, /\(/g) > countMatches(text, /\)/g)
+}
+
+// A positive sum means that `line` is the wrapped remainder of `row`.
+const WRAP_EVIDENCE = [
+  [-2.25, () => true],
+  [4, (line, row) => row.at(-1).isOpenEnded],
+  [3, (line, row) => hasOpenParenthesis(row)],
+  [3, (line, row) => hasOpenParenthesis(row) && line.text.includes(')')],
+  [2, isIndented],
+  [2, line => line.isTight],
+  [1, line => line.followsFullLine],
+  [-1.5, line => !line.followsFullLine],
+  [1, line => line.startsLowercase],
+  [3, line => /^\((?!optional\) \S)/i.test(line.text)],
+  [
+    3,
+    line =>
+      !line.startsWithAmount && CONNECTIVES.has(line.words[0]) && line.words[0].length > 1 && !line.startsUppercase,
+  ],
+  [1.5, line => !line.startsWithAmount && !line.hasFood],
+  [1, line => line.startsLowercase && REMARKS.has(line.words[0])],
+  [1.5, (line, row) => row[0].startsWithAmount && !row.some(rowLine => rowLine.hasFood)],
+  [1.5, (line, row, list) => list.isBulleted && row[0].hasBullet],
+  [-3, line => line.startsWithAmount],
+  [-3, line => line.startsWithUnit && line.hasFood && !line.startsWithAmount],
+  [-1, line => STAPLES.has(line.words[0]) && line.hasFood],
+  [-2, (line, row) => row.length > 1 && line.indentEm < -MIN_INDENT_EM],
+  [-1.5, line => line.breakBefore === 'paragraph'],
+]
+
+function continuesRow(line, row, list) {
+  if (hasMarker(line) || startsBlock(line) || row.length >= MAX_ROW_LINE_COUNT) return false
+  if (row[0].sectionTitle && !row[0].isOpenEnded) return false
+  if (line.sectionTitle && !line.startsLowercase && !row.at(-1).isOpenEnded && !isIndented(line, row)) return false
+  if (line.amountCell && row.some(rowLine => rowLine.amountCell)) return false
+
+  const comparedLine = line.amountCell ? { ...line, startsWithAmount: false } : line
+  return sumEvidence(WRAP_EVIDENCE, comparedLine, row, list) > 0
+}
+
+/** A heading without a colon or "For the" is known by its style, and by the amounts that follow it. */
+function getSubheading(row, nextRow, list) {
+  const [line] = row
+  if (line.sectionTitle && row.length === 1 && !line.amountCell && !(line.hasBullet && !nextRow))
+    return line.sectionTitle
+  if (
+    !nextRow ||
+    row.some(rowLine => rowLine.startsWithAmount) ||
+    line.hasBullet ||
+    /[,\d]/.test(line.text.slice(0, 3))
+  )
+    return null
+
+  const isEmphasized = (line.isAllCapitals && !nextRow[0].isAllCapitals) || line.isMarkdownHeading
+  const isSetApart = line.breakBefore === 'paragraph' && line.startsUppercase && !nextRow[0].breakBefore
+  const isOutsideList = list.isBulleted && nextRow[0].hasBullet && (line.breakBefore || line === list.firstLine)
+  const isPlainHeading =
+    (isSetApart || isOutsideList) &&
+    line.words.length <= MAX_SUBHEADING_WORD_COUNT &&
+    !line.words.some(word => STAPLES.has(word))
+  return isEmphasized || (isPlainHeading && nextRow[0].startsWithAmount)
+    ? joinWrappedText(row.map(({ text }) => text))
+    : null
+}
+
+function joinRow(row, key) {
+  const amountCell = row.find(line => line.amountCell)?.amountCell
+  const text = joinWrappedText(row.map(line => line[key]))
+  return amountCell ? `${amountCell} ${text}` : text
+}
+
+/** Joins wrapped `lines` into [{ text, sourceText, sectionTitle, isTableRow }], one for each ingredient. */
+export function assembleIngredients(lines) {
+  const list = {
+    firstLine: lines[0],
+    isBulleted: lines.filter(line => line.hasBullet).length >= MIN_MARKED_RATIO * lines.length,
+  }
+  const rows = splitIntoRuns(lines, (line, row) => !continuesRow(line, row, list))
+
+  const ingredients = []
+  let sectionTitle = null
+  rows.forEach((row, index) => {
+    const subheading = getSubheading(row, rows[index + 1], list)
+    if (subheading) sectionTitle = subheading
+    if (subheading || row.every(line => line.words.length === 0)) return
+
+    const isTableRow = row.some(line => line.amountCell !== undefined)
+    ingredients.push({ text: joinRow(row, 'text'), sourceText: joinRow(row, 'sourceText'), sectionTitle, isTableRow })
+  })
+  return ingredients
+}

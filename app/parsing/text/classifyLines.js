@@ -1,0 +1,65 @@
+import { continuesSentence, hasMarker, startsBlock } from './createLine'
+import { sumEvidence } from './evidence'
+import { EVIDENCE_BY_ROLE } from './roleEvidence'
+
+const ROLES = Object.keys(EVIDENCE_BY_ROLE)
+const MAX_HEADING_WORD_COUNT = 10
+
+// The evidence that it takes to change role from one line to the next.
+const SWITCH_COSTS = { afterHeader: 0, betweenBlocks: 1, betweenParagraphs: 2, betweenLines: 3, withinSentence: 7 }
+// The usual order is introduction, ingredients, steps.
+const NEXT_ROLES = { other: 'ingredient', ingredient: 'step' }
+const USUAL_ORDER_FACTOR = 0.5
+
+function getSwitchCost(line, previousLine) {
+  if (previousLine?.role === 'header') return SWITCH_COSTS.afterHeader
+  if (!previousLine || previousLine.role) return SWITCH_COSTS.betweenBlocks
+  if (continuesSentence(line, previousLine)) return SWITCH_COSTS.withinSentence
+  if (startsBlock(line)) return SWITCH_COSTS.betweenBlocks
+  return line.breakBefore ? SWITCH_COSTS.betweenParagraphs : SWITCH_COSTS.betweenLines
+}
+
+function getTransitionCost(fromRole, toRole, switchCost) {
+  if (fromRole === toRole) return 0
+  return NEXT_ROLES[fromRole] === toRole ? switchCost * USUAL_ORDER_FACTOR : switchCost
+}
+
+/** A recipe's heading is a short line that only servings and times separate from an ingredients header. */
+function isRecipeHeading(line, index, lines) {
+  let nextIndex = index + 1
+  while (lines[nextIndex]?.role === 'facts') nextIndex++
+  const isShortPhrase = line.words.length <= MAX_HEADING_WORD_COUNT && (!line.endsSentence || line.isAllCapitals)
+  const isBeforeHeader = lines[nextIndex]?.headerKind === 'ingredients' && lines[nextIndex].breakBefore !== 'column'
+  return isBeforeHeader && isShortPhrase && !line.startsLowercase && (!hasMarker(line) || line.isAllCapitals)
+}
+
+function extendPaths(paths, line, switchCost) {
+  return ROLES.map(role => {
+    const scores = paths.map(path => path.score - getTransitionCost(path.role, role, switchCost))
+    const bestScore = Math.max(...scores)
+    const score = bestScore + sumEvidence(EVIDENCE_BY_ROLE[role], line)
+    return { role, line, score, previousPath: paths[scores.indexOf(bestScore)] }
+  })
+}
+
+/**
+ * Gives each line without a `role` one of 'ingredient', 'step' and 'other'. The Viterbi algorithm finds the sequence
+ * with the most evidence, so that a line that says little takes the role of its neighbours.
+ */
+export function classifyLines(markedLines) {
+  const firstLine = markedLines.find(line => line.role !== 'clutter')
+  const lines = markedLines.map((line, index) => ({
+    ...line,
+    isFirst: line === firstLine,
+    isRecipeHeading: !line.role && isRecipeHeading(line, index, markedLines),
+  }))
+
+  let paths = [{ role: 'other', score: 0 }]
+  lines.forEach((line, index) => {
+    if (!line.role) paths = extendPaths(paths, line, getSwitchCost(line, lines[index - 1]))
+  })
+
+  const bestPath = paths.reduce((best, path) => (path.score > best.score ? path : best))
+  for (let path = bestPath; path.line; path = path.previousPath) path.line.role = path.role
+  return lines
+}

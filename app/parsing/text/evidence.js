@@ -1,0 +1,6 @@
+const toCount = result => (typeof result === 'number' ? result : Number(Boolean(result)))
+
+/** Adds up the weights of the `rules`, each [weight, test]. A test returns whether it holds, or how many times. */
+export function sumEvidence(rules, ...subjects) {
+  return rules.reduce((sum, [weight, test]) => sum + weight * toCount(test(...subjects)), 0)
+}

@@ -1,0 +1,75 @@
+import { parseNutrition } from '../facts/nutrition'
+import { parseRecipeFacts } from '../facts/recipeFacts'
+import {
+  CONNECTIVES,
+  countWords,
+  FACT_LABEL_WORDS,
+  isFoodWord,
+  NUTRIENT_WORDS,
+  splitWords,
+  TIME_UNITS,
+} from './vocabulary'
+
+const MAX_FACT_LINE_LENGTH = 300
+const MAX_OTHER_WORD_COUNT = 2
+const MIN_NUTRIENT_WORD_RATIO = 0.5
+const NUTRITION_FILLER_WORDS = new Set(['g', 'mg', 'kj', 'per', 'serving', 'total', 'which'])
+const COLON_LABEL_PATTERN = /(\p{L}+) ?: ?(?=\S)/gu
+
+const canStateFacts = line => line.text.length <= MAX_FACT_LINE_LENGTH && line.stepNumber === null
+
+const hasColonLabel = text =>
+  Array.from(text.matchAll(COLON_LABEL_PATTERN)).some(([, label]) => FACT_LABEL_WORDS.has(splitWords(label)[0]))
+
+/**
+ * Returns 'certain' for a line of servings or times, 'possible' for one that could also be part of a step
+ * ("35 min", "Bake 20 minutes"), and null for any other line.
+ */
+export function getFactCertainty(line) {
+  const hasLabel = countWords(line.words, FACT_LABEL_WORDS) > 0
+  if (!canStateFacts(line) || !(hasLabel || /\d/.test(line.text))) return null
+
+  const { remainingText, ...facts } = parseRecipeFacts(line.text)
+  if (Object.keys(facts).length === 0) return null
+
+  const otherWords = splitWords(remainingText).filter(word => !NUTRIENT_WORDS.has(word))
+  if (hasColonLabel(line.text) && !line.hasLaterInstruction) return 'certain'
+  if (otherWords.some(isFoodWord) && !FACT_LABEL_WORDS.has(line.words[0])) return null
+  if (otherWords.length > MAX_OTHER_WORD_COUNT * Object.keys(facts).length) return null
+
+  const startsWithTotalLabel = facts.totalMin && FACT_LABEL_WORDS.has(line.words[0]) && !line.startsWithInstruction
+  const isLabelled = facts.servings || facts.prepMin || startsWithTotalLabel || line.words.includes('time')
+  if (isLabelled && !line.startsLowercase) return 'certain'
+  return otherWords.length === 0 || isLabelled ? 'possible' : null
+}
+
+function getNutrientWordRatio(words) {
+  const contentWords = words.filter(
+    word => !NUTRITION_FILLER_WORDS.has(word) && !CONNECTIVES.has(word) && !TIME_UNITS.has(word),
+  )
+  return contentWords.length === 0 ? 1 : countWords(contentWords, NUTRIENT_WORDS) / contentWords.length
+}
+
+/** "20 g fat" and "Salt 1 g" could be ingredients, so they count only when `followsNutrition`. */
+export function isNutritionLine(line, followsNutrition) {
+  if (!canStateFacts(line)) return false
+  if (!followsNutrition && countWords(line.words, NUTRIENT_WORDS) === 0) return false
+
+  const ratio = getNutrientWordRatio(line.words)
+  if (followsNutrition && ratio > MIN_NUTRIENT_WORD_RATIO && !line.headerKind) return true
+
+  const nutrition = parseNutrition(line.text)
+  const nutrientCount = Object.keys(nutrition).length
+  if (nutrientCount !== 1) return nutrientCount > 1
+  if (nutrition.kcal !== undefined) return !line.hasFood && !line.startsWithInstruction && line.words.length < 10
+  return ratio === 1 && !line.startsWithAmount
+}
+
+/** Returns the servings, times and `nutrition` that `lines` state. */
+export function readFacts(lines) {
+  const texts = lines.map(line => line.text)
+  const { remainingText, ...facts } = parseRecipeFacts(texts.join(' | '))
+  // A label can end one line and its amount start the next.
+  const nutritionText = texts.map(text => (text.endsWith(':') ? `${text} ` : `${text} | `)).join('')
+  return { ...facts, nutrition: { ...parseNutrition(texts.join(' ')), ...parseNutrition(nutritionText) } }
+}

@@ -1,0 +1,63 @@
+import { isClutter } from './clutter'
+import { continuesSentence, hasMarker, startsBlock } from './createLine'
+import { getFactCertainty, isNutritionLine } from './factLines'
+import { getHeaderKind } from './headers'
+
+const MIN_INSTRUCTION_WORD_COUNT = 5
+const INLINE_LABEL_PATTERN = /^(.{3,30}?)\s?(?::|\.?[—–]|\.-)/
+
+const startsInlineNote = line => getHeaderKind(INLINE_LABEL_PATTERN.exec(line.text)?.[1] ?? '') === 'notes'
+
+function continuesParagraph(line, previousLine) {
+  if (continuesSentence(line, previousLine)) return true
+  return !hasMarker(line) && !line.breakBefore && line.followsFullLine && !previousLine.endsSentence
+}
+
+function getFixedRole(line, previousLine) {
+  if (line.headerKind && !(line.startsLowercase && line.endsSentence)) return 'header'
+  if (previousLine?.role === 'note' && previousLine.section !== 'notes' && continuesParagraph(line, previousLine))
+    return 'note'
+  if (startsInlineNote(line)) return 'note'
+
+  const followsNutrition =
+    !startsBlock(line) && (previousLine?.role === 'nutrition' || previousLine?.headerKind === 'nutrition')
+  if (isNutritionLine(line, followsNutrition)) return 'nutrition'
+  if (line.factCertainty === 'certain') return 'facts'
+  if (line.factCertainty && previousLine?.role === 'facts' && !startsBlock(line)) return 'facts'
+
+  const isWrapped = continuesSentence(line, previousLine)
+  if (isWrapped ? previousLine.role === 'clutter' : line.stepNumber === null && isClutter(line.text)) return 'clutter'
+  return null
+}
+
+function endsSection(line, previousLine, lastStepNumber) {
+  if (previousLine.role === 'header') return false
+  if (line.breakBefore === 'column') return true
+  if (previousLine.section === 'ingredients') {
+    const isSentence = line.startsWithInstruction && line.words.length >= MIN_INSTRUCTION_WORD_COUNT
+    return isSentence && !line.hasBullet && !continuesSentence(line, previousLine)
+  }
+  // Steps resume after a tip box with the next number.
+  const resumesSteps = lastStepNumber !== null && line.stepNumber === lastStepNumber + 1
+  return previousLine.section !== 'steps' && (line.breakBefore === 'gap' || resumesSteps)
+}
+
+/**
+ * Adds to each line the `section` (the kind of the header that it stands under, or null) and, where the line alone
+ * decides it, the `role`: 'header', 'facts', 'nutrition', 'note' or 'clutter'.
+ */
+export function markSections(lines) {
+  const markedLines = []
+  let lastStepNumber = null
+  for (const unmarkedLine of lines) {
+    const previousLine = markedLines.at(-1)
+    const line = { ...unmarkedLine, factCertainty: getFactCertainty(unmarkedLine) }
+    const role = getFixedRole(line, previousLine)
+    const inheritedSection =
+      previousLine && !endsSection(line, previousLine, lastStepNumber) ? previousLine.section : null
+    const section = role === 'header' ? line.headerKind : inheritedSection
+    if (line.stepNumber !== null) lastStepNumber = section === 'notes' ? null : line.stepNumber
+    markedLines.push({ ...line, section, role: role ?? (section === 'notes' ? 'note' : null) })
+  }
+  return markedLines
+}

@@ -1,0 +1,71 @@
+import { createDraft } from '../createDraft'
+import { assembleIngredients } from './assembleIngredients'
+import { assembleSteps } from './assembleSteps'
+import { classifyLines } from './classifyLines'
+import { createLine } from './createLine'
+import { readFacts } from './factLines'
+import { findDescription } from './findDescription'
+import { findTitle } from './findTitle'
+import { markSections } from './markSections'
+import { selectLines } from './selectLines'
+import { splitInlineHeaders } from './splitInlineHeaders'
+import { splitRecipes } from './splitRecipes'
+
+const MIN_INGREDIENT_COUNT = 2
+const MIN_INSTRUCTION_COUNT = 2
+
+const filterByRole = (lines, role) => lines.filter(line => line.role === role)
+
+const statesFacts = line =>
+  ['facts', 'nutrition', 'header'].includes(line.role) || (line.role === 'other' && line.factCertainty)
+
+/** Prose and receipts also mention foods and numbers, so a recipe needs a header or several unmistakable lines. */
+function isRecipe(lines) {
+  const ingredientLines = filterByRole(lines, 'ingredient')
+  const stepLines = filterByRole(lines, 'step')
+  const amountCount = ingredientLines.filter(
+    line => line.startsWithMeasure || (line.startsWithAmount && line.hasFood),
+  ).length
+  const instructionLines = stepLines.filter(line => line.startsWithInstruction && !line.startsLowercase)
+  const mentionsFood = lines.some(line => line.hasFood)
+  return (
+    ingredientLines.some(line => line.section === 'ingredients') ||
+    amountCount >= MIN_INGREDIENT_COUNT ||
+    (ingredientLines.length > 0 && instructionLines.length > 0 && amountCount + instructionLines.length > 1) ||
+    (mentionsFood && stepLines.some(line => line.section === 'steps')) ||
+    instructionLines.filter(line => line.hasFood).length >= Math.max(MIN_INSTRUCTION_COUNT, stepLines.length / 5)
+  )
+}
+
+const isComplete = lines => filterByRole(lines, 'ingredient').length > 0 && filterByRole(lines, 'step').length > 0
+
+function createLines(sourceLines) {
+  const hasMixedCase =
+    sourceLines.some(({ text }) => /\p{Lu}/u.test(text)) && sourceLines.some(({ text }) => /\p{Ll}/u.test(text))
+  return splitInlineHeaders(sourceLines).map((sourceLine, index) => createLine({ ...sourceLine, index }, hasMixedCase))
+}
+
+/**
+ * Returns the draft of the first complete recipe in `sourceLines` (see createLine.js), or null.
+ * `readIngredient({ text, sourceText, isTableRow })` returns the amount, name, note and `warningCode` of a row.
+ */
+export function parseRecipeLines(sourceLines, readIngredient) {
+  const classifiedLines = classifyLines(markSections(createLines(sourceLines)))
+  const recipes = splitRecipes(classifiedLines).map(selectLines).filter(isRecipe)
+  const lines =
+    recipes.find(isComplete) ?? recipes.find(recipe => filterByRole(recipe, 'ingredient').length > 0) ?? recipes[0]
+  if (!lines) return null
+
+  const title = findTitle(lines)
+  return createDraft({
+    title: title?.text,
+    description: findDescription(lines, title?.lines ?? []),
+    ...readFacts(lines.filter(statesFacts)),
+    hasAdditionalRecipe: recipes.some(recipe => recipe !== lines && filterByRole(recipe, 'ingredient').length > 0),
+    ingredients: assembleIngredients(filterByRole(lines, 'ingredient')).map(row => ({
+      ...row,
+      ...readIngredient(row),
+    })),
+    steps: assembleSteps(filterByRole(lines, 'step')),
+  })
+}

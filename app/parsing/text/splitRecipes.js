@@ -1,0 +1,43 @@
+import { MIN_HEADING_FONT_SCALE } from './roleEvidence'
+import { splitIntoRuns } from './sequences'
+
+const MAX_HEADING_WORD_COUNT = 10
+// A component of a recipe has a smaller heading than the recipe.
+const MIN_FONT_SCALE_RATIO = 0.85
+
+const hasRole = (lines, role) => lines.some(line => line.role === role)
+
+function isHeading(line, titleFontScale) {
+  if (line.sectionTitle || line.role === 'header') return false
+  if (line.isRecipeHeading) return true
+
+  const isLarge = line.fontScale >= Math.max(MIN_HEADING_FONT_SCALE, titleFontScale * MIN_FONT_SCALE_RATIO)
+  return line.role === 'other' && isLarge && line.words.length <= MAX_HEADING_WORD_COUNT && line.breakBefore !== null
+}
+
+function startsWithIngredients(lines) {
+  const firstListLine = lines.find(line => line.role === 'ingredient' || line.role === 'step')
+  return firstListLine?.role === 'ingredient' || lines.some(line => line.headerKind === 'ingredients')
+}
+
+/**
+ * Splits classified `lines` into recipes. Another recipe starts at a heading that follows steps and leads to its own
+ * ingredients. The first can be the end of a recipe from the page before.
+ */
+export function splitRecipes(lines) {
+  const titleFontScale = lines.reduce(
+    (maximum, line) => (line.hasFood ? Math.max(maximum, line.fontScale) : maximum),
+    1,
+  )
+  const parts = splitIntoRuns(lines, line => isHeading(line, titleFontScale))
+
+  let hasSteps = false
+  const recipes = splitIntoRuns(parts, (part, previousParts) => {
+    hasSteps ||=
+      hasRole(previousParts.at(-1), 'step') && (hasRole(previousParts.at(-1), 'ingredient') || hasRole(part, 'step'))
+    const startsRecipe = hasSteps && startsWithIngredients(part)
+    if (startsRecipe) hasSteps = false
+    return startsRecipe
+  })
+  return recipes.map(recipeParts => recipeParts.flat())
+}

@@ -1,0 +1,36 @@
+import INGREDIENTS from '../../data/ingredients.json'
+import { singularizeWord } from '../../domain/inflection'
+import { normalizeText } from '../../domain/normalizeText'
+import { getWords as getFactWords } from '../facts/words'
+import { VOCABULARY_WORDS } from './vocabularyWords'
+
+/** Returns the normalized words of `text`, without numbers and punctuation. */
+export const splitWords = text => normalizeText(text).match(/[a-z\u0370-\u1fff\u3040-\ud7ff]+/g) ?? []
+
+const createWordSet = key => new Set(Object.values(VOCABULARY_WORDS).flatMap(table => splitWords(table[key] ?? '')))
+const createFactWordSet = (...keys) => new Set(getFactWords(...keys).flatMap(splitWords))
+
+export const VERBS = createWordSet('verbs')
+export const LEAD_INS = createWordSet('leadIns')
+export const METHOD_WORDS = createWordSet('methodWords')
+export const NARRATIVE_WORDS = createWordSet('narrativeWords')
+export const CONNECTIVES = createWordSet('connectives')
+export const REMARKS = createWordSet('remarks')
+export const STAPLES = createWordSet('staples')
+export const SIZES = createWordSet('sizes')
+
+export const TIME_UNITS = createFactWordSet('days', 'hours', 'minutes', 'seconds')
+export const NUTRIENT_WORDS = createFactWordSet('kcal', 'proteinG', 'carbsG', 'fatG', 'otherNutrients')
+export const FACT_LABEL_WORDS = createFactWordSet(
+  ...['servingsLabels', 'yieldLabels', 'prepMin', 'cookMin', 'restMin', 'totalMin', 'timeNouns'],
+)
+
+// The last word of a catalogue name is its noun: the "oil" of "extra virgin olive oil".
+const catalogueNouns = INGREDIENTS.flatMap(({ name, aliases }) => [name, ...aliases]).map(name =>
+  splitWords(name).at(-1),
+)
+const FOODS = new Set([...createWordSet('foods'), ...catalogueNouns])
+
+export const isFoodWord = word => FOODS.has(word) || FOODS.has(singularizeWord(word))
+
+export const countWords = (words, wordSet) => words.filter(word => wordSet.has(word)).length
