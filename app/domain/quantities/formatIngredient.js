@@ -1,15 +1,7 @@
-import { toPlural, toSingular } from '../inflection'
 import { formatAmount } from './formatAmount'
+import { inflectName } from './inflectName'
 import { findEquivalentAmount, removeNoteAmount, scaleNote } from './noteAmounts'
 import { scaleAmount } from './scaleAmount'
-
-const isPlural = ({ quantity, quantityMax }) => (quantityMax ?? quantity) > 1
-
-/** The name stays as written unless scaling moves a count between singular and plural. */
-function inflectName(name, writtenAmount, displayedAmount) {
-  if (!name || displayedAmount.unit || isPlural(writtenAmount) === isPlural(displayedAmount)) return name
-  return isPlural(displayedAmount) ? toPlural(name) : toSingular(name)
-}
 
 /** When the note already states the amount in the converted unit ("200g/7oz"), that figure replaces the computed one. */
 function getDisplayedAmountAndNote(row, scale, conversionOptions) {

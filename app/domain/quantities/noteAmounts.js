@@ -1,5 +1,6 @@
 import { findNoteAmounts } from './findNoteAmounts'
 import { formatAmount } from './formatAmount'
+import { inflectName } from './inflectName'
 import { scaleAmount } from './scaleAmount'
 
 /** Returns `note` with each second amount ("plus 2 tbsp", "about 2 cups") multiplied by `scale`. Sizes are unchanged. */
@@ -9,8 +10,10 @@ export function scaleNote(note, rowUnitId, scale) {
   let scaledNote = ''
   let offset = 0
   for (const amount of findNoteAmounts(note, rowUnitId).filter(({ kind }) => kind === 'total')) {
-    scaledNote += note.slice(offset, amount.startOffset) + formatAmount(scaleAmount(amount, scale))
-    offset = amount.endOffset
+    const scaledAmount = scaleAmount(amount, scale)
+    const noun = inflectName(note.slice(amount.endOffset, amount.nounEndOffset), amount, scaledAmount)
+    scaledNote += note.slice(offset, amount.startOffset) + formatAmount(scaledAmount) + noun
+    offset = amount.nounEndOffset
   }
   return scaledNote + note.slice(offset)
 }

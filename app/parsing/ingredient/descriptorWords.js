@@ -25,10 +25,11 @@ export const DEGREE_WORDS = createWordSet(`
 
 /** Adjectives that a comma can follow without ending the name: "skinless, boneless chicken". */
 export const LISTED_ADJECTIVES = createWordSet(`
-  all-purpose black bone-in boneless canned cold cooked creamy crisp dark dried dry fat-free firm flaky free-range
+  active all-purpose black bone-in boneless bubbly canned cold cooked creamy crisp dark dried dry fat-free firm flaky free-range
   fresh frozen full-fat good good-quality hot lean low-fat low-sodium mild natural organic plain raw red
   reduced-fat reduced-sodium ripe roasted salted seedless skin-on skinless smooth soft strong sweet tart tender thick
-  thin unbleached uncooked unpeeled unsalted unsweetened unwaxed warm white whole young`)
+  thin unbleached uncooked unpeeled unsalted unsweetened unwaxed warm white whole young
+  bone in skin on`)
 
 /** A size or preparation word that starts the name of a product, which is bought and matched as such. */
 export const PRODUCT_PHRASES = new Set(

@@ -1,22 +1,20 @@
-import { isDash, isMultiplicationSign, readDimensions, readQuantity } from '../../domain/quantities/text/readAmount'
+import { readQuantity } from '../../domain/quantities/text/readAmount'
 import { readUnit } from '../../domain/quantities/text/readUnit'
 import { PARTITIVE_WORDS, SIZE_WORDS } from '../../domain/quantities/text/vocabulary'
 import { isMeasureUnit } from '../../domain/quantities/units'
 import {
   DEGREE_WORDS,
   MEAT_CUT_WORDS,
-  PLACEHOLDER_UNITS,
   PREPARATION_WORDS,
   PRODUCT_PHRASES,
   UNIT_MODIFIERS,
   VAGUE_QUANTITY_WORDS,
 } from './descriptorWords'
+import { readCount } from './readCount'
 import { readSecondAmounts, skipSize } from './readSecondAmounts'
 import { skipQuantityPrefix } from './skipQuantityPrefix'
 import { assignRole, ROLES, skipWhile } from './tokenRoles'
 
-// These numbers belong to the name: "five spice", "2% milk", "half and half", "00 flour".
-const NUMBERED_NAME_PATTERN = /^(?:\S+ (?:%|percent$)|(?:5|7|five|seven) (?:spice|up|grain)$|half (?:and|&)$|0{2,3} )/
 // Without a name after them, these are the ingredient: "6 cloves", "4 ribs".
 const EDIBLE_UNITS = new Set(['clove', 'stalk', 'fillet', 'leaf', 'wedge', 'ear'])
 // Without a number before them, these start a name: "leaf gelatine", "pot barley", "square noodles".
@@ -24,25 +22,6 @@ const NAME_STARTING_UNITS = new Set(['leaf', 'container', 'cube', 'square', 'bal
 
 const isUnitModifier = ({ word }) =>
   SIZE_WORDS.has(word) || UNIT_MODIFIERS.has(word) || DEGREE_WORDS.has(word) || PREPARATION_WORDS.has(word)
-
-/** Claims the number or range at `start`, with the "x" or "units" after it. Returns it, or null. */
-function readCount(tokens, start) {
-  const range = readQuantity(tokens, start)
-  if (!range) return null
-
-  const nextToken = tokens[range.end]
-  const nextWord = nextToken?.word ?? ''
-  const isVague = !tokens[start].isNumeric && VAGUE_QUANTITY_WORDS.has(nextWord)
-  const isName = NUMBERED_NAME_PATTERN.test(`${tokens[start].word} ${nextWord}`)
-  // In "2 x 5cm pieces" the first number is a count, not a width.
-  const isLength = !isMultiplicationSign(nextToken) && readDimensions(tokens, start)
-  if (isVague || isName || isLength) return null
-
-  const hasSuffix = isMultiplicationSign(nextToken) || isDash(nextToken) || PLACEHOLDER_UNITS.has(nextWord)
-  const end = hasSuffix ? range.end + 1 : range.end
-  assignRole(tokens, start, end, ROLES.amount)
-  return { quantity: range.quantity, quantityMax: range.quantityMax, end }
-}
 
 function isPartOfName(tokens, unitIndex, match) {
   const nextWord = tokens[match.end]?.word ?? ','
@@ -65,8 +44,16 @@ function readSizeAndUnit(tokens, start) {
   return { unitMatch, unitIndex, endWithoutUnit: hasSize ? sizeEnd : start }
 }
 
+/** Returns the index after an alternative count ("6 large or 8 medium", "2 or more"), or `start`. */
+function skipAlternativeCount(tokens, start) {
+  const index = skipWhile(tokens, start, isUnitModifier)
+  if (tokens[index]?.word !== 'or') return start
+  const nextWord = tokens[index + 1]?.word
+  return nextWord === 'more' || nextWord === 'so' ? index + 2 : (readQuantity(tokens, index + 1)?.end ?? start)
+}
+
 function readCountedAmount(tokens, { quantity, quantityMax, end }) {
-  const { unitMatch, unitIndex, endWithoutUnit } = readSizeAndUnit(tokens, end)
+  const { unitMatch, unitIndex, endWithoutUnit } = readSizeAndUnit(tokens, skipAlternativeCount(tokens, end))
   if (!unitMatch) return { quantity, quantityMax, unit: null, end: endWithoutUnit }
 
   assignRole(tokens, unitIndex, unitMatch.end, ROLES.amount)

@@ -1,9 +1,10 @@
 import { isDash, isMultiplicationSign, readSimpleAmount } from '../../domain/quantities/text/readAmount'
 import { readUnit } from '../../domain/quantities/text/readUnit'
 import { isAttached } from '../../domain/quantities/text/tokenize'
-import { COMMENT_WORDS, PARTITIVE_WORDS } from '../../domain/quantities/text/vocabulary'
+import { APPROXIMATION_WORDS, COMMENT_WORDS, PARTITIVE_WORDS } from '../../domain/quantities/text/vocabulary'
 import { getUnit, isMeasureUnit } from '../../domain/quantities/units'
 import { CONTAINER_WORDS, LISTED_ADJECTIVES, PRESERVED_FORM_WORDS } from './descriptorWords'
+import { skipSize } from './readSecondAmounts'
 import { isConjunction, skipDescriptors } from './skipDescriptors'
 import { assignRole, ROLES, skipWhile } from './tokenRoles'
 
@@ -68,7 +69,7 @@ function startsAmount(tokens, index) {
 function startsComment(tokens, index) {
   const { word } = tokens[index]
   const nextToken = tokens[index + 1]
-  if (SEPARATORS.has(word) || COMMENT_WORDS.has(word)) return true
+  if (SEPARATORS.has(word) || COMMENT_WORDS.has(word) || APPROXIMATION_WORDS.has(word)) return true
   if (isDash(tokens[index])) return !isAttached(tokens, index)
   if (word === '.') return !isAttached(tokens, index + 1) && tokens[index - 1].word.length > MAX_ABBREVIATION_LENGTH
   if (word === 'or' || word === 'and' || word === 'in' || word === 'with') {
@@ -96,10 +97,14 @@ function claimAdjectives(tokens, start) {
   while (LISTED_ADJECTIVES.has(tokens[index]?.word)) {
     tokens[index].role = ROLES.name
     const hasComma = tokens[index + 1]?.word === ','
-    const nextIndex = skipDescriptors(tokens, hasComma ? index + 2 : index + 1)
+    const sizeIndex = hasComma ? index + 2 : index + 1
+    const sizeEnd = skipSize(tokens, sizeIndex)
+    const nextIndex = skipDescriptors(tokens, sizeEnd)
     const wordIndex = tokens[nextIndex]?.word === ',' ? nextIndex + 1 : nextIndex
     if (wordIndex >= tokens.length || startsComment(tokens, wordIndex)) return index + 1
-    if (hasComma) tokens[index + 1].role = ROLES.name
+
+    if (hasComma && wordIndex === sizeIndex) tokens[index + 1].role = ROLES.name
+    assignRole(tokens, sizeIndex, sizeEnd, ROLES.pieceSize)
     index = wordIndex
   }
   return index

@@ -46,7 +46,7 @@ export function readSimpleAmount(tokens, index) {
   const range = readQuantity(tokens, index)
   if (!range) return null
 
-  const hasHyphen = isDash(tokens[range.end]) && isAttached(tokens, range.end)
+  const hasHyphen = isDash(tokens[range.end]) && (isAttached(tokens, range.end) || isAttached(tokens, range.end + 1))
   const unitMatch = readUnit(tokens, hasHyphen ? range.end + 1 : range.end)
   return {
     quantity: range.quantity,
@@ -72,6 +72,14 @@ export function readAmount(tokens, index) {
   return { ...amount, quantity, end: remainder.end }
 }
 
+/** Reads the unit of a length at `start`, with the hyphen before it. Returns `{ end }` or null. */
+export function readLengthUnit(tokens, start) {
+  const index = isDash(tokens[start]) ? start + 1 : start
+  return index < tokens.length && LENGTH_UNIT_PATTERN.test(tokens[index].word)
+    ? { end: skipPeriod(tokens, index + 1) }
+    : null
+}
+
 /** Reads a length or an area at `index`: "2-inch", "5cm", "9 x 13 inch". Returns `{ end }` or null. */
 export function readDimensions(tokens, index) {
   if (SPELLED_LENGTH_PATTERN.test(tokens[index]?.word ?? '')) return { end: index + 1 }
@@ -80,8 +88,10 @@ export function readDimensions(tokens, index) {
   for (let dimensionCount = 0; dimensionCount < MAX_DIMENSION_COUNT; dimensionCount += 1) {
     const range = readQuantity(tokens, end)
     if (!range) return null
+    const lengthUnit = readLengthUnit(tokens, range.end)
+    if (lengthUnit) return lengthUnit
+
     end = isDash(tokens[range.end]) ? range.end + 1 : range.end
-    if (end < tokens.length && LENGTH_UNIT_PATTERN.test(tokens[end].word)) return { end: skipPeriod(tokens, end + 1) }
     if (!isMultiplicationSign(tokens[end])) return null
     end += isDash(tokens[end + 1]) ? 2 : 1
   }

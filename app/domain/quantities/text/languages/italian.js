@@ -26,5 +26,5 @@ export const ITALIAN = {
   approximationWords: 'circa',
   perItemWords: 'ciascuno, ciascuna',
   sizeWords: 'piccolo, piccola, piccoli, piccole, grandi',
-  commentWords: 'per, quanto, qb, facoltativo',
+  commentWords: 'per, quanto, q, qb, facoltativo',
 }
