@@ -1,0 +1,7 @@
+import { defineTable } from './defineTable'
+
+const categoryTable = defineTable({ name: 'category', columns: ['name', 'position'] })
+
+export const selectCategories = connection => categoryTable.selectRows(connection, 'ORDER BY position')
+
+export const upsertCategories = categoryTable.upsertRows

@@ -1,0 +1,6 @@
+export { createIngredientMatcher } from './ingredient/createIngredientMatcher'
+export { parseIngredientLine } from './ingredient/parseIngredientLine'
+export { parseRecipePages } from './photo/parseRecipePages'
+export { parseRecipeText } from './text/parseRecipeText'
+export { parsePageTitle } from './web/parsePageTitle'
+export { parseRecipeHtml } from './web/parseRecipeHtml'

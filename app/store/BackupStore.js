@@ -1,0 +1,5 @@
+export class BackupStore {
+  async load() {}
+
+  dispose() {}
+}

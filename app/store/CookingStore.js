@@ -1,0 +1,5 @@
+export class CookingStore {
+  async load() {}
+
+  dispose() {}
+}

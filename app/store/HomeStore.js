@@ -1,0 +1,5 @@
+export class HomeStore {
+  async load() {}
+
+  dispose() {}
+}

@@ -1,0 +1,5 @@
+export class ImportStore {
+  async load() {}
+
+  dispose() {}
+}

@@ -1,0 +1,5 @@
+export class SearchStore {
+  async load() {}
+
+  dispose() {}
+}

@@ -1,0 +1,5 @@
+export class ShoppingStore {
+  async load() {}
+
+  dispose() {}
+}
