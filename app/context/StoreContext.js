@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react'
+
+export const StoreContext = createContext(null)
+
+export const useStore = () => useContext(StoreContext)
+
+export const useServices = () => useStore().services

@@ -1,0 +1,3 @@
+export function AddSheet() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function IncomingShareHandler() {
+  return null
+}

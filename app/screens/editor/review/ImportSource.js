@@ -1,0 +1,3 @@
+export function ImportSource() {
+  return null
+}

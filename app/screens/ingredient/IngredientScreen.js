@@ -1,0 +1,3 @@
+export function IngredientScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function IngredientPickerScreen() {
+  return null
+}

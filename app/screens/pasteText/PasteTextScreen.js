@@ -1,0 +1,3 @@
+export function PasteTextScreen() {
+  return null
+}

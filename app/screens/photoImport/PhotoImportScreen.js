@@ -1,0 +1,3 @@
+export function PhotoImportScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function AddToListSheet() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function NextDraftBanner() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function SourcePagesScreen() {
+  return null
+}
