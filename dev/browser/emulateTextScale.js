@@ -6,6 +6,15 @@ function scaleLength(length, scale) {
   return length.endsWith('px') ? `${parseFloat(length) * scale}px` : length
 }
 
+/** react-native-web drops maxFontSizeMultiplier, so it is read from the React elements above the DOM `element`. */
+function getMaxScale(element) {
+  const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber$'))
+  for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+    if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier
+  }
+  return Infinity
+}
+
 function scaleTextElements(scale) {
   const elements = [...document.querySelectorAll(TEXT_SELECTOR)]
   elements.forEach(element => element.removeAttribute('data-scaled-text'))
@@ -18,8 +27,9 @@ function scaleTextElements(scale) {
 
   for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
     if (fontFamily.includes(ICON_FONT_FAMILY)) continue
-    element.style.setProperty('--scaled-font-size', scaleLength(fontSize, scale))
-    element.style.setProperty('--scaled-line-height', scaleLength(lineHeight, scale))
+    const elementScale = Math.min(scale, getMaxScale(element))
+    element.style.setProperty('--scaled-font-size', scaleLength(fontSize, elementScale))
+    element.style.setProperty('--scaled-line-height', scaleLength(lineHeight, elementScale))
     element.setAttribute('data-scaled-text', '')
   }
 }

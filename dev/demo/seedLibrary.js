@@ -17,7 +17,9 @@ export async function seedLibrary(services, libraryName) {
 
   const store = new RootStore(services)
   await store.open()
-  for (const { ingredients, steps, photoName, isFavorite = false, userNotes = null, ...fields } of recipes) {
+  // A reload can interrupt seeding, which then continues after the last saved recipe.
+  const unsavedRecipes = recipes.slice(store.recipes.summaries.length)
+  for (const { ingredients, steps, photoName, isFavorite = false, userNotes = null, ...fields } of unsavedRecipes) {
     const draft = createDraft({
       ...fields,
       ingredients: parseIngredientList(ingredients),

@@ -6,16 +6,19 @@ const SMALL_PHONE = { maxWidth: 340, height: 640 }
 // A fixed month keeps the seasonal content the same on every run.
 const DEFAULT_QUERY = { month: '1' }
 
-/** Returns { image, problems }. A scene whose `prepare` fails is still captured, to show where it stopped. */
-export async function captureScene(browser, scene, { colorScheme, width, outputPath }) {
+/**
+ * Prepares `scene` once and captures it in each of `colorSchemes`. Returns { images, problems }.
+ * A scene whose `prepare` fails is still captured, to show where it stopped.
+ */
+export async function captureScene(browser, scene, { colorSchemes, width }) {
   const query = { ...DEFAULT_QUERY, ...Object.fromEntries(new URLSearchParams(scene.query)) }
   const height = scene.height ?? (width <= SMALL_PHONE.maxWidth ? SMALL_PHONE.height : undefined)
 
   let preview
   try {
-    preview = await openPreview(browser, { query, colorScheme, width, height })
+    preview = await openPreview(browser, { query, colorScheme: colorSchemes[0], width, height })
   } catch (error) {
-    return { image: null, problems: [error.message] }
+    return { images: [], problems: [error.message] }
   }
 
   const { page, problems, close } = preview
@@ -26,8 +29,12 @@ export async function captureScene(browser, scene, { colorScheme, width, outputP
   }
 
   await page.mouse.move(0, 0)
-  await page.waitForTimeout(ANIMATION_DURATION_MS)
-  const image = await page.screenshot({ path: outputPath })
+  const images = []
+  for (const colorScheme of colorSchemes) {
+    await page.emulateMedia({ colorScheme })
+    await page.waitForTimeout(ANIMATION_DURATION_MS)
+    images.push({ colorScheme, image: await page.screenshot() })
+  }
   await close()
-  return { image, problems }
+  return { images, problems }
 }

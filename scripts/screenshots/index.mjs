@@ -1,12 +1,12 @@
 // Usage: npm run screenshots -- [nameFilter] [--width 320] [--scheme dark]
-import { mkdirSync, readdirSync } from 'node:fs'
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 
 import { launchBrowser } from '../support/browser.mjs'
 import { startPreviewServer } from '../support/previewServer.mjs'
 import { captureScene } from './captureScene.mjs'
-import { writeContactSheets } from './writeContactSheets.mjs'
+import { renderContactSheets } from './renderContactSheets.mjs'
 
 const SCENE_DIRECTORY = new URL('scenes/', import.meta.url)
 const OUTPUT_DIRECTORY = 'build/screenshots'
@@ -24,22 +24,34 @@ async function loadSceneGroups(nameFilter) {
   return groups
 }
 
-async function captureGroup(browser, { groupName, scenes }, colorScheme, widths) {
+function writeImage(name, image) {
+  const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`)
+  writeFileSync(outputPath, image)
+  console.log(outputPath)
+}
+
+async function captureGroup(browser, { groupName, scenes }, { colorSchemes, widths }) {
   const screenshots = []
   for (const width of widths) {
     for (const scene of scenes) {
-      const outputPath = path.join(OUTPUT_DIRECTORY, `${scene.name}-${colorScheme}-${width}.png`)
-      const { image, problems } = await captureScene(browser, scene, { colorScheme, width, outputPath })
+      const { images, problems } = await captureScene(browser, scene, { colorSchemes, width })
 
-      console.log(problems.length > 0 ? `FAILED ${outputPath}\n${problems.join('\n')}` : outputPath)
-      if (problems.length > 0) process.exitCode = 1
-      if (image) screenshots.push({ caption: `${scene.name} · ${width}`, width, image })
+      for (const { colorScheme, image } of images) {
+        writeImage(`${scene.name}-${colorScheme}-${width}`, image)
+        screenshots.push({ caption: `${scene.name} · ${width}`, colorScheme, width, image })
+      }
+      if (problems.length > 0) {
+        console.error([`FAILED ${scene.name} at width ${width}`, ...problems].join('\n'))
+        process.exitCode = 1
+      }
     }
   }
 
-  const pathPrefix = path.join(OUTPUT_DIRECTORY, `sheet-${groupName}-${colorScheme}`)
-  const sheetPaths = await writeContactSheets(browser, screenshots, pathPrefix)
-  sheetPaths.forEach(sheetPath => console.log(sheetPath))
+  for (const colorScheme of colorSchemes) {
+    const schemeScreenshots = screenshots.filter(screenshot => screenshot.colorScheme === colorScheme)
+    const sheets = await renderContactSheets(browser, schemeScreenshots)
+    sheets.forEach((sheet, index) => writeImage(`sheet-${groupName}-${colorScheme}-${index + 1}`, sheet))
+  }
 }
 
 const { values, positionals } = parseArgs({
@@ -56,7 +68,7 @@ const stopServer = await startPreviewServer()
 const browser = await launchBrowser()
 
 for (const group of groups) {
-  for (const colorScheme of values.scheme) await captureGroup(browser, group, colorScheme, values.width.map(Number))
+  await captureGroup(browser, group, { colorSchemes: values.scheme, widths: values.width.map(Number) })
 }
 
 await browser.close()

@@ -10,19 +10,17 @@ function renderFigure({ caption, width, image }) {
   return `<figure><img width="${width}" src="data:image/png;base64,${image.toString('base64')}">${caption}</figure>`
 }
 
-/** Writes `screenshots` side by side to pathPrefix-1.png, pathPrefix-2.png and so on. Returns the paths. */
-export async function writeContactSheets(browser, screenshots, pathPrefix) {
+/** Returns PNG images that show `screenshots` side by side, PHONES_PER_SHEET to an image. */
+export async function renderContactSheets(browser, screenshots) {
   const page = await browser.newPage({ viewport: { width: 1800, height: 1000 } })
-  const sheetPaths = []
+  const sheets = []
 
   for (let index = 0; index < screenshots.length; index += PHONES_PER_SHEET) {
     const figures = screenshots.slice(index, index + PHONES_PER_SHEET).map(renderFigure)
-    const sheetPath = `${pathPrefix}-${sheetPaths.length + 1}.png`
     await page.setContent(`<style>${STYLE}</style><main>${figures.join('')}</main>`)
-    await page.locator('main').screenshot({ path: sheetPath })
-    sheetPaths.push(sheetPath)
+    sheets.push(await page.locator('main').screenshot())
   }
 
   await page.close()
-  return sheetPaths
+  return sheets
 }
