@@ -2,6 +2,7 @@ import { createWordSet } from './createWordSet'
 
 /** Plurals that the suffix rules do not produce or do not reverse, by singular. */
 export const IRREGULAR_PLURALS = new Map([
+  ['bayleaf', 'bayleaves'],
   ['cactus', 'cacti'],
   ['calf', 'calves'],
   ['chili', 'chilies'],
@@ -27,25 +28,25 @@ export const SINGULARS_ENDING_IN_E = createWordSet(`
 
 /** Words that end in "s" and have no other form in a recipe. Words in "ss" and "ous" need no entry. */
 export const INVARIANT_WORDS = createWordSet(`
-  ananas anis asparagus bitters breadcrumbs brussels calvados cassis chablis citrus cornflakes coulis crumbs
-  flakes frais giblets gras greens grits haggis hibiscus hummus humus jus lotus mais manis molasses oats octopus pastis pois
-  radis schnapps sprinkles
+  ananas anis asparagus bitters breadcrumbs brussels calvados cassis chablis citrus cornflakes coulis crumbs flakes
+  frais giblets gras greens grits haggis hibiscus hummus humus jus lotus mais maïs manis molasses oats octopus pastis
+  pois radis schnapps sprinkles
 `)
 
 /** Nouns that take no plural ending after a count. */
 export const MASS_NOUNS = createWordSet(`
-  allspice anise arugula bacon barley basil beef bran brandy bread broccoli broccolini broth bulgur butter
-  buttermilk calamari cardamom caviar cayenne celeriac celery chard cheddar cheese chervil chicory choi chocolate
-  chorizo choy cilantro cinnamon cocoa cod coffee coriander corn cornflour cornmeal cornstarch crabmeat cream cumin
-  custard daikon dill dough edamame extract farro fat fennel feta fish flour fraiche fruit fusilli galangal garlic
-  gelatin gelatine ghee gin ginger gnocchi granola gravy grouse haddock hake halibut halloumi honey horseradish ice
-  jam juice kale ketchup kimchi kohlrabi lamb lard lasagne lavender linguine macaroni mace mackerel mangetout
-  margarine marjoram marmalade marzipan masala mascarpone mayonnaise meat milk millet mince mint miso monkfish
-  mozzarella mustard mutton nori nutmeg oatmeal oil okra oregano orzo pancetta panko paprika parmesan parsley pasta
-  paste pastry peel penne pepperoni pesto plaice polenta porcini pork powder prosciutto puree quail quinoa
-  radicchio ravioli rhubarb rice ricotta rigatoni rind rocket rosemary rum saffron sage salami salmon salsa salt
-  samphire sauce sauerkraut scampi seafood seasoning seaweed semolina shellfish sherry shortening shrimp soda sorrel
-  spaghetti spinach squash squid starch stock suet sugar sumac sweetcorn swordfish syrup tagliatelle tahini
-  tarragon tea tempeh thyme tofu tortellini treacle trout tuna turmeric vanilla veal venison vinegar vodka water
-  wheat whisky wine yeast yoghurt yogurt zest zucchini
+  allspice anise arugula bacon barley basil beef bran brandy bread broccoli broccolini broth bulgur butter buttermilk
+  calamari cardamom caviar cayenne celeriac celery chard cheddar cheese chervil chicory choi chocolate chorizo choy
+  cilantro cinnamon cocoa cod coffee coriander corn cornflour cornmeal cornstarch crabmeat cream cumin custard daikon
+  dill dough edamame extract farro fat fennel feta fish flour fraiche fraîche fruit fusilli galangal garlic gelatin
+  gelatine ghee gin ginger gnocchi granola gravy grouse haddock hake halibut halloumi honey horseradish ice jam juice
+  kale ketchup kimchi kohlrabi lamb lard lasagne lavender linguine macaroni mace mackerel mangetout margarine marjoram
+  marmalade marzipan masala mascarpone mayonnaise meat milk millet mince mint miso monkfish mozzarella mustard mutton
+  nori nutmeg oatmeal oil okra oregano orzo pancetta panko paprika parmesan parsley pasta paste pastry peel penne
+  pepperoni pesto plaice polenta porcini pork powder prosciutto puree purée quail quinoa radicchio ravioli rhubarb
+  rice ricotta rigatoni rind rocket rosemary rum saffron sage salami salmon salsa salt samphire sauce sauerkraut
+  scampi seafood seasoning seaweed semolina shellfish sherry shortening shrimp soda sorrel spaghetti spinach squash
+  squid starch stock suet sugar sumac sweetcorn swordfish syrup tagliatelle tahini tarragon tea tempeh thyme tofu
+  tortellini treacle trout tuna turmeric vanilla veal venison vinegar vodka water wheat whisky wine yeast yoghurt
+  yogurt zest zucchini
 `)

@@ -1,4 +1,4 @@
-import { singularizeWord } from './inflection'
+import { singularizeWord, toPlural } from './inflection'
 import { normalizeText } from './normalizeText'
 
 const ILLUSTRATION_IDS_BY_SHOPPING_CATEGORY = {
@@ -41,19 +41,23 @@ export const getShoppingCategoryIllustrationId = shoppingCategory =>
 export const getIngredientIllustrationId = ingredient =>
   ingredient.illustrationId ?? getShoppingCategoryIllustrationId(ingredient.shoppingCategory)
 
-const getSingularWords = text =>
-  normalizeText(text)
-    .split(/[^a-z]+/)
-    .map(singularizeWord)
+const getWords = text => normalizeText(text).split(/[^a-z]+/)
 
-/** Returns the illustrated ingredient that `title` names first, by its name, an alias or its parent. */
+/** A title can say "chicken" for chicken thighs (the parent) and "bean" for kidney beans (the last word). */
+function getTitleNames({ name, aliases, parentId }) {
+  const parentNames = parentId ? [parentId.replaceAll('-', ' ')] : []
+  return [
+    ...[name, name.split(' ').pop(), ...parentNames].flatMap(englishName => [englishName, toPlural(englishName)]),
+    ...(aliases ?? []).flatMap(alias => [alias, `${alias}s`]),
+  ]
+}
+
 function findTitleIngredient(title, illustratedIngredients) {
-  const titleText = ` ${getSingularWords(title).join(' ')} `
+  const titleText = ` ${getWords(title).join(' ')} `
   let firstIngredient = null
   let firstIndex = Infinity
   for (const ingredient of illustratedIngredients) {
-    const parentNames = ingredient.parentId ? [ingredient.parentId.replaceAll('-', ' ')] : []
-    for (const name of [ingredient.name, ...parentNames, ...(ingredient.aliases ?? [])]) {
+    for (const name of getTitleNames(ingredient)) {
       const index = titleText.indexOf(` ${name} `)
       if (index !== -1 && index < firstIndex) {
         firstIngredient = ingredient
@@ -71,7 +75,9 @@ function getDistinctiveness({ illustrationId, shoppingCategory, seasonMonths }) 
 }
 
 function getCategoryIllustrationId(categoryName) {
-  const categoryWord = getSingularWords(categoryName ?? '').find(word => ILLUSTRATION_IDS_BY_CATEGORY_WORD.has(word))
+  const categoryWord = getWords(categoryName ?? '')
+    .map(singularizeWord)
+    .find(word => ILLUSTRATION_IDS_BY_CATEGORY_WORD.has(word))
   return ILLUSTRATION_IDS_BY_CATEGORY_WORD.get(categoryWord) ?? DEFAULT_ILLUSTRATION_ID
 }
 

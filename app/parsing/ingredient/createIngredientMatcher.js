@@ -1,37 +1,10 @@
-import { pluralizeWord, singularizeWord } from '../../domain/inflection'
 import { getNameWords, getRowDescriptors } from './ingredientName'
-import { EXCLUDED_CATEGORIES_BY_FORM, FORM_SYNONYMS, NEUTRAL_WORDS, QUALIFIER_WORDS } from './matchingWords'
+import { EXCLUDED_CATEGORIES_BY_FORM } from './matchingWords'
 import { getNameReadings } from './nameReadings'
-
-const NUMBER_PATTERN = /^\d+$/
+import { createTerm } from './nameTerm'
 
 // A matcher is rebuilt whenever one ingredient is added or replaced, so the terms of the others are reused.
 const termsByIngredient = new WeakMap()
-
-// The round trip gives the singular and the plural one stem, even where the singular is ambiguous ("pasties").
-function getStem(word) {
-  const stem = singularizeWord(pluralizeWord(word.replaceAll("'", '')))
-  return FORM_SYNONYMS.get(stem) ?? stem
-}
-
-const isDescriptor = stem =>
-  NEUTRAL_WORDS.has(stem) ||
-  QUALIFIER_WORDS.has(stem) ||
-  EXCLUDED_CATEGORIES_BY_FORM.has(stem) ||
-  NUMBER_PATTERN.test(stem)
-
-/** Splits `words` into `descriptors` and a `key` for the food. The key has no spaces: "lemon grass" is "lemongrass". */
-function createTerm(words) {
-  const descriptors = []
-  let key = ''
-  for (const word of words) {
-    const stem = NEUTRAL_WORDS.has(word) ? word : getStem(word)
-    if (isDescriptor(stem)) descriptors.push(stem)
-    else key += stem
-  }
-  // In "whole cloves" every word is a descriptor, so the last one names the food.
-  return { key: key || descriptors.pop(), descriptors, lastWord: words[words.length - 1] }
-}
 
 function getIngredientTerms(ingredient) {
   if (!termsByIngredient.has(ingredient)) {

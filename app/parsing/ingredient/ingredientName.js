@@ -1,6 +1,7 @@
 import { singularizeWord, toSingular } from '../../domain/inflection'
 import { normalizeText } from '../../domain/normalizeText'
 import { DESCRIPTORS_BY_UNIT, FORM_SYNONYMS, NEUTRAL_PHRASE_PATTERN, NEUTRAL_WORDS } from './matchingWords'
+import { isFoodWord } from './nameTerm'
 
 const SINGLE_WORD_PATTERN = /^[a-z]+$/
 const PARENTHESES_PATTERN = /\([^()]*\)/g
@@ -9,7 +10,8 @@ const SEPARATOR_PATTERN = /[\s!-&(-/:-@[-`{-~\u00a1-\u00bf\u2010-\u2027\u2122]+/
 
 const NOTE_FORMS = ['dried', 'canned', 'frozen', 'ground']
 // From one of these words on, a note describes a substitute or a use: "or 1 tsp dried", "thawed if frozen".
-const NOTE_ASIDE_PATTERN = /\b(?:or|if|not|never|you|can be|available|use|substitute|plus|for|such as|like)\b/
+const NOTE_ASIDE_PATTERN =
+  /\b(?:or|if|not|never|you|can (?!of\b)[a-z]+|available|use|substitute|plus|for|such as|like)\b/
 // In these phrases the cook does the drying or grinding: "washed and dried", "patted dry", "finely ground".
 const COOK_ACTION_PATTERN = /\bdry\b|\b(?:and|then|well|finely|coarsely|washed,|rinsed,) (?:well )?(?:dried|ground)\b/g
 
@@ -50,9 +52,10 @@ export function getRowDescriptors(note, unit) {
  */
 export function normalizeIngredientName(name, note, unit) {
   const words = getNameWords(name)
-  const identifyingWords = words.filter(word => !NEUTRAL_WORDS.has(word))
+  if (!words.some(isFoodWord)) return toSingular(words.join(' '))
+
   const rowDescriptors = getRowDescriptors(note, unit)
   const nameForms = words.map(word => FORM_SYNONYMS.get(word) ?? word)
   const addedForms = NOTE_FORMS.filter(form => rowDescriptors.includes(form) && !nameForms.includes(form))
-  return toSingular([...addedForms, ...(identifyingWords.length > 0 ? identifyingWords : words)].join(' '))
+  return toSingular([...addedForms, ...words.filter(word => !NEUTRAL_WORDS.has(word))].join(' '))
 }

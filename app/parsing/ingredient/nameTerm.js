@@ -1,0 +1,34 @@
+import { pluralizeWord, singularizeWord } from '../../domain/inflection'
+import { EXCLUDED_CATEGORIES_BY_FORM, FORM_SYNONYMS, NEUTRAL_WORDS, QUALIFIER_WORDS } from './matchingWords'
+
+const NUMBER_PATTERN = /^\d+$/
+
+// The round trip gives the singular and the plural one stem, even where the singular is ambiguous ("pasties").
+function getStem(word) {
+  if (NEUTRAL_WORDS.has(word)) return word
+
+  const stem = singularizeWord(pluralizeWord(word.replaceAll("'", '')))
+  return FORM_SYNONYMS.get(stem) ?? stem
+}
+
+const isDescriptor = stem =>
+  NEUTRAL_WORDS.has(stem) ||
+  QUALIFIER_WORDS.has(stem) ||
+  EXCLUDED_CATEGORIES_BY_FORM.has(stem) ||
+  NUMBER_PATTERN.test(stem)
+
+/** Returns whether `word` names a food and is not a descriptor. */
+export const isFoodWord = word => !isDescriptor(getStem(word))
+
+/** Splits `words` into `descriptors` and a `key` for the food. The key has no spaces: "lemon grass" is "lemongrass". */
+export function createTerm(words) {
+  const descriptors = []
+  let key = ''
+  for (const word of words) {
+    const stem = getStem(word)
+    if (isDescriptor(stem)) descriptors.push(stem)
+    else key += stem
+  }
+  // In "whole cloves" every word is a descriptor, so the last one names the food.
+  return { key: key || descriptors.pop(), descriptors, lastWord: words[words.length - 1] }
+}
