@@ -1,7 +1,7 @@
 import { tokenize } from '../../domain/quantities/text/tokenize'
 import { isMeasureUnit } from '../../domain/quantities/units'
 import { separateBrackets } from './brackets'
-import { buildName, buildNote, groupByRole } from './buildText'
+import { buildNameAndNote } from './buildText'
 import { cleanLine } from './cleanLine'
 import { readLeadingAmount } from './readLeadingAmount'
 import { readName } from './readName'
@@ -9,22 +9,22 @@ import { readTrailingAmount, readUnitAfterName } from './readTrailingAmount'
 import { assignRole, ROLES } from './tokenRoles'
 
 /** In "2 (6 oz) salmon fillets" the brackets that directly follow the count hold the size of one piece. */
-function claimBracketedSize(mainTokens, group) {
-  const wordIndex = mainTokens.findIndex(token => token.startOffset > group[0].startOffset)
+function claimBracketedSize(mainTokens, bracketedTokens) {
+  const wordIndex = mainTokens.findIndex(token => token.startOffset > bracketedTokens[0].startOffset)
   const followsCount = mainTokens[wordIndex - 1]?.isNumeric && mainTokens[wordIndex - 1].role === ROLES.amount
-  if (followsCount) assignRole(group, 0, group.length, ROLES.pieceSize)
+  if (followsCount) assignRole(bracketedTokens, 0, bracketedTokens.length, ROLES.pieceSize)
 }
 
 /** Assigns the roles of the amount's and the name's tokens, and returns the amount. */
-function claimAmountAndName(tokens) {
-  const { mainTokens, bracketGroups } = separateBrackets(tokens)
+function claimAmountAndName(text, tokens) {
+  const { mainTokens, bracketedTokens } = separateBrackets(text, tokens)
   const amount = readLeadingAmount(mainTokens)
   const nameEnd = readName(mainTokens, amount)
   if (amount.quantity === null) {
-    return (amount.unit ? null : readTrailingAmount(mainTokens, nameEnd, bracketGroups)) ?? amount
+    return (amount.unit ? null : readTrailingAmount(mainTokens, nameEnd, bracketedTokens)) ?? amount
   }
 
-  if (bracketGroups.length > 0 && !isMeasureUnit(amount.unit)) claimBracketedSize(mainTokens, bracketGroups[0])
+  if (bracketedTokens && !isMeasureUnit(amount.unit)) claimBracketedSize(mainTokens, bracketedTokens)
   return amount.unit ? amount : { ...amount, unit: readUnitAfterName(mainTokens, nameEnd) }
 }
 
@@ -35,7 +35,7 @@ function claimAmountAndName(tokens) {
 export function parseIngredientLine(line) {
   const text = cleanLine(line)
   const tokens = tokenize(text)
-  const { quantity, quantityMax, unit } = claimAmountAndName(tokens)
-  const runs = groupByRole(tokens)
-  return { quantity, quantityMax, unit, name: buildName(text, runs), note: buildNote(text, runs, unit) }
+  const { quantity, quantityMax, unit } = claimAmountAndName(text, tokens)
+  const { name, note } = buildNameAndNote(text, tokens, unit)
+  return { quantity, quantityMax, unit, name, note }
 }

@@ -1,6 +1,6 @@
 import { readQuantity } from '../../domain/quantities/text/readAmount'
 import { tokenize } from '../../domain/quantities/text/tokenize'
-import { normalizeNumerals } from './cleanLine'
+import { normalizeCharacters } from './cleanLine'
 
 /**
  * Parses the editor's quantity field. Returns `{ quantity, quantityMax }`, both null for blank `text`, or null when
@@ -9,7 +9,7 @@ import { normalizeNumerals } from './cleanLine'
 export function parseQuantity(text) {
   // A leading or trailing decimal separator is a normal state while typing: ",5", "2.".
   const tokens = tokenize(
-    normalizeNumerals(text)
+    normalizeCharacters(text)
       .trim()
       .replace(/^,/, '.')
       .replace(/(\d)[.,]$/, '$1'),

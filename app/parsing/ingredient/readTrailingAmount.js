@@ -42,8 +42,10 @@ function readClauseAmount(tokens, start) {
 }
 
 /** Claims an amount that directly follows the name: "Sugar, 8 ounces", "Eggs (2)". Returns it or null. */
-export function readTrailingAmount(mainTokens, nameEnd, bracketGroups) {
-  const group = bracketGroups[0] ?? []
-  const isGroupAfterName = nameEnd >= mainTokens.length || group[0]?.startOffset < mainTokens[nameEnd].startOffset
-  return readClauseAmount(mainTokens, nameEnd) ?? (isGroupAfterName ? readClauseAmount(group, 0) : null)
+export function readTrailingAmount(mainTokens, nameEnd, bracketedTokens) {
+  const amount = readClauseAmount(mainTokens, nameEnd)
+  if (amount || !bracketedTokens) return amount
+
+  const followsName = nameEnd >= mainTokens.length || bracketedTokens[0].startOffset < mainTokens[nameEnd].startOffset
+  return followsName ? readClauseAmount(bracketedTokens, 0) : null
 }

@@ -1,29 +1,37 @@
 import { normalizeText } from '../../normalizeText'
 import { FRACTION_VALUES } from '../fractions'
 
-// ASCII and Latin letters, then every other script, without the punctuation and symbol blocks.
+// ASCII and Latin letters, then the other scripts, without the punctuation and symbol blocks.
 const LETTER = '[A-Za-zÀ-ÖØ-öø-\\u1fff\\u3040-\\ud7ff]'
 const NUMBER = '\\d+(?:[.,]\\d+)*|\\B\\.\\d+'
 const ELIDED_PARTITIVE = "d['’]"
 const COMPOUND_WORD = `${LETTER}+(?:['’-]${LETTER}+)*`
-const TOKEN_PATTERN = new RegExp(`${ELIDED_PARTITIVE}|${COMPOUND_WORD}|(${NUMBER})|\\S`, 'g')
+const TOKEN_PATTERN = new RegExp(`${ELIDED_PARTITIVE}|${COMPOUND_WORD}|${NUMBER}|\\S`, 'g')
+// A capital or a non-ASCII character. Most lines have neither, and skip the normalization of each token.
+const UNNORMALIZED_PATTERN = /[^ -@[-~]/
+const NUMERALS = new Set([...'0123456789', ...FRACTION_VALUES.keys()])
 
 /**
- * Splits `text` into numbers, words and single symbols. A token is `{ text, word, isNumeric, startOffset, endOffset }`,
- * where `word` is the normalized text.
+ * Splits `text` into numbers, words and single symbols. A token is
+ * `{ text, word, isNumeric, startOffset, endOffset, role }`, where `word` is the normalized text and `role` is null
+ * until a parser sets it.
  */
 export function tokenize(text) {
-  const tokens = []
-  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
-    tokens.push({
-      text: match[0],
-      word: normalizeText(match[0]),
-      isNumeric: match[1] !== undefined || FRACTION_VALUES.has(match[0]),
-      startOffset: match.index,
-      endOffset: TOKEN_PATTERN.lastIndex,
-    })
-  }
-  return tokens
+  const needsNormalization = UNNORMALIZED_PATTERN.test(text)
+  const tokenTexts = text.match(TOKEN_PATTERN) ?? []
+  let endOffset = 0
+  return tokenTexts.map(tokenText => {
+    const startOffset = text.indexOf(tokenText, endOffset)
+    endOffset = startOffset + tokenText.length
+    return {
+      text: tokenText,
+      word: needsNormalization ? normalizeText(tokenText) : tokenText,
+      isNumeric: NUMERALS.has(text[endOffset - 1]),
+      startOffset,
+      endOffset,
+      role: null,
+    }
+  })
 }
 
 /** Returns true when no space separates the token at `index` from the previous token. */
