@@ -42,6 +42,7 @@ const ISO_RANGE = `(?:\\d{1,9}-)?${ISO_NUMBER}`
 const ISO_PATTERN = new RegExp(
   `^p(?:0+y)?(?:0+m)?(?:${ISO_RANGE}d)?t?(?:${ISO_RANGE}h)?(?:${ISO_RANGE}m)?(?:${ISO_RANGE}s)?$`,
 )
+const NEGATIVE_PATTERN = /^-p|^(?:p[\da-z]*?)?-\d/
 const CLOCK_PATTERN = /^(\d{1,2}):([0-5]\d)(?::[0-5]\d)?(?: ?h| ?hrs?| ?hours)?$/
 const BARE_NUMBER_PATTERN = new RegExp(`^(?:${DIGIT_NUMBER}${RANGE_SEPARATOR})??(${DIGIT_NUMBER})['’′]?$`)
 
@@ -136,6 +137,7 @@ export function parseDuration(text) {
   const foldedText = foldText(text).trim()
   const isoMinutes = parseIsoDuration(foldedText)
   if (isoMinutes !== null) return isoMinutes
+  if (NEGATIVE_PATTERN.test(foldedText)) return null
 
   // Some sites put free text behind the ISO 8601 prefix: "PT1 hour 10 minutes".
   const freeText = foldedText.replace(/^pt(?=\d)/, '')

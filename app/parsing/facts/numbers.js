@@ -1,3 +1,5 @@
+import { readNumber } from '../../domain/quantities/text/readNumber'
+import { tokenize } from '../../domain/quantities/text/tokenize'
 import { createWordSource } from './patterns'
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ')
@@ -7,18 +9,15 @@ const VALUE_BY_WORD = new Map([
 ])
 
 const FRACTION = '(?:[¼-¾⅐-⅞]|[1-7][/⁄][2-8](?!\\d))'
-const FRACTION_PATTERN = new RegExp(FRACTION)
+const FRACTION_PATTERN = new RegExp(`${FRACTION}$`)
 
 // Digits can follow a letter directly ("2h20", "Serves4"), but a number word cannot.
 export const NUMBER_START = '(?:(?=[\\d¼-¾⅐-⅞])(?<!\\d[.,/]?)|\\b(?=[a-z]))'
-export const DIGIT_NUMBER = `(?:(?:\\d{1,2}[ -]?)??${FRACTION}|\\d{1,6}(?:[.,]\\d{1,3})?(?!\\d))`
+export const DIGIT_NUMBER = `(?:(?:\\d{1,2}(?: |-(?=\\d))?)??${FRACTION}|\\d{1,6}(?:[.,]\\d{1,3})?(?!\\d))`
 export const WORD_NUMBER = createWordSource(VALUE_BY_WORD.keys())
 
 /** Returns the value of a match of DIGIT_NUMBER or WORD_NUMBER. */
 export function parseNumber(text) {
-  const fraction = FRACTION_PATTERN.exec(text)
-  if (!fraction) return VALUE_BY_WORD.get(text) ?? Number(text.replace(',', '.'))
-
-  const [numerator, denominator] = fraction[0].normalize('NFKD').split(/[/⁄]/)
-  return (parseInt(text.slice(0, fraction.index), 10) || 0) + numerator / denominator
+  // The inserted space makes "11/2", a mixed number that lost its space, 1½.
+  return VALUE_BY_WORD.get(text) ?? readNumber(tokenize(text.replace(FRACTION_PATTERN, ' $&')), 0).value
 }
