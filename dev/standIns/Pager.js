@@ -2,10 +2,12 @@ import { Children, useEffect, useImperativeHandle, useRef, useState } from 'reac
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 const ALIGNMENT_TOLERANCE = 1
+const MIN_DRAG_DISTANCE = 50
 
 /** Implements the part of react-native-pager-view that the app uses, on a paging ScrollView. */
 export function Pager({ ref, initialPage = 0, onPageSelected, children, style, testID }) {
   const scrollViewRef = useRef(null)
+  const dragStartXRef = useRef(0)
   const [pageIndex, setPageIndex] = useState(initialPage)
   const [size, setSize] = useState(null)
   const pageWidth = size?.width ?? 0
@@ -19,6 +21,16 @@ export function Pager({ ref, initialPage = 0, onPageSelected, children, style, t
   function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
     const position = Math.round(contentOffset.x / layoutMeasurement.width)
     if (Math.abs(contentOffset.x - position * layoutMeasurement.width) <= ALIGNMENT_TOLERANCE) selectPage(position)
+  }
+
+  function handlePointerDown({ nativeEvent }) {
+    dragStartXRef.current = nativeEvent.pageX
+  }
+
+  // A ScrollView follows touch and trackpad swipes, but not a mouse drag.
+  function handlePointerUp({ nativeEvent }) {
+    const distance = nativeEvent.pageX - dragStartXRef.current
+    if (Math.abs(distance) >= MIN_DRAG_DISTANCE) selectPage(pageIndex - Math.sign(distance))
   }
 
   useImperativeHandle(ref, () => ({ setPage: selectPage }))
@@ -36,6 +48,8 @@ export function Pager({ ref, initialPage = 0, onPageSelected, children, style, t
       style={style}
       testID={testID}
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+      onPointerDown={handlePointerDown}
+      onPointerUp={handlePointerUp}
       onScroll={handleScroll}
     >
       {Children.map(children, (page, index) => (
@@ -48,5 +62,5 @@ export function Pager({ ref, initialPage = 0, onPageSelected, children, style, t
 }
 
 const styles = StyleSheet.create({
-  page: { overflow: 'hidden' },
+  page: { overflow: 'hidden', userSelect: 'none' },
 })
