@@ -12,8 +12,8 @@ const NOTE_FORMS = ['dried', 'canned', 'frozen', 'ground']
 // From one of these words on, a note describes a substitute or a use: "or 1 tsp dried", "thawed if frozen".
 const NOTE_ASIDE_PATTERN =
   /\b(?:or|if|not|never|you|can (?!of\b)[a-z]+|available|use|substitute|plus|for|such as|like)\b/
-// In these phrases the cook does the drying or grinding: "washed and dried", "patted dry", "finely ground".
-const COOK_ACTION_PATTERN = /\bdry\b|\b(?:and|then|well|finely|coarsely|washed,|rinsed,) (?:well )?(?:dried|ground)\b/g
+// In these phrases the cook does the drying or grinding: "patted dry", "washed and dried", "toasted and finely ground".
+const COOK_ACTION_PATTERN = /\bdry\b|\b(?:and|then|well|washed,|rinsed,) (?:[a-z]+ly )?(?:dried|ground)\b/g
 
 function splitWords(normalizedText) {
   if (SINGLE_WORD_PATTERN.test(normalizedText)) return [normalizedText]

@@ -1,31 +1,45 @@
 // Descriptors are the words of a name that do not identify the food. All are lowercase, singular and accent-free.
 import { createWordSet } from '../../domain/createWordSet'
+import { DEGREE_WORDS, PREPARATION_WORDS } from './descriptorWords'
 
-/** Size, quality, temperature and preparation. They never prevent a match and are left out of a new name. */
-export const NEUTRAL_WORDS = createWordSet(`
-  baby big extra giant jumbo large lg little md medium mini miniature size sized slim sm small thick thin tiny
-  additional assorted basic best favorite favourite fresh freshly good homemade imported leftover live more natural
-  optional organic plain premium prepared pure quality real refrigerated regular reserved
-  boneless coarse crusty fine firm lean light mature meaty mild overripe raw rindless ripe salted seedless skinless
-  soft stale tender unblanched unbleached unflavored unflavoured unrefined unsalted unsifted unsweetened unwaxed whole
-  young
-  boiling chilled cold cool cooled hot iced lukewarm tepid warm warmed
-  beaten blanched boiled boned butterflied chopped cleaned cooked cored cracked crumbled crushed cubed deseeded
-  deveined diced drained grated halved hulled julienned mashed melted minced packed peeled pitted precooked prewashed
-  quartered rinsed scrubbed seeded shaved shelled shredded shucked sifted skinned sliced snipped softened squeezed
-  stemmed stoned thawed toasted torn trimmed uncooked unpeeled washed
-  coarsely finely firmly fully lightly loosely roughly thickly thinly very well
-  frais fraiche grand grande gros grosse moulu petit petite
-  frisch frische frischer frisches gehackt gehackte gemahlen gemahlene gemahlener gross grosser klein kleine kleiner
-  fresca fresco grote verse
+const SIZE_WORDS = createWordSet(`
+  baby big giant jumbo large lg little md medium mini miniature plump size sized skinny slim sm small tiny
 `)
+
+const QUALITY_WORDS = createWordSet(`
+  additional aged assorted basic best boneless bulk chunky coarse creamy crunchy crusty cultivated favorite favourite
+  firm fresh fruity good hearty homemade imported lean leftover light live mature meaty mild more natural optional
+  organic overripe plain premium prepared pure quality raw real refrigerated regular reserved rich rindless ripe
+  salted seedless skinless smooth soft stale strong tender unblanched unbleached unblemished uncured unflavored
+  unflavoured unpacked unrefined unsalted unsifted unsmoked unsweetened unwaxed whole young
+`)
+
+const STATE_WORDS = createWordSet(`
+  boiled boiling butterflied cold cooked cool fully hot iced julienne just lukewarm precooked prewashed rendered tepid
+  uncooked unpeeled warm
+`)
+
+const NON_ENGLISH_WORDS = createWordSet(`
+  fraiche frais fresca fresco frisch frische frischer frisches gehackt gehackte gemahlen gemahlene gemahlener grand
+  grande gros gross grosse grosser grote klein kleine kleiner moulu petit petite verse
+`)
+
+/** These never prevent a match, and they are left out of a new name. */
+export const NEUTRAL_WORDS = new Set([
+  ...SIZE_WORDS,
+  ...QUALITY_WORDS,
+  ...STATE_WORDS,
+  ...NON_ENGLISH_WORDS,
+  ...PREPARATION_WORDS,
+  ...DEGREE_WORDS,
+])
 
 /** Parts, cuts, origins and connecting words. They never prevent a match, and they stay in a new name. */
 export const QUALIFIER_WORDS = createWordSet(`
-  block bulb bunch chunk clove cube filet fillet flesh floret half head kernel piece rasher section segment
+  ball block bulb bunch chunk clove cube filet fillet flesh floret half head kernel piece rasher section segment
   shaving sheet slice spear sprig stalk stem stick strip wedge
   asian greek italian japanese spanish style
-  a and drizzle few of several some the your
+  a and but drizzle few of several some the your
 `)
 
 /**
@@ -70,14 +84,14 @@ const NEUTRAL_PHRASES = [
   'home made',
   'ready (?:made|rolled|to eat|to serve)',
   '(?:high|top) quality',
-  'cold pressed',
+  '(?:sushi|sashimi|culinary) grade',
   '(?:at )?room temperature',
   'ice cold',
   'day old',
   'bone in',
   '(?:skin|shell) on',
   'in (?:the|their) shells?',
-  '(?:center|centre|thick|thin) cut',
+  '(?:center|centre) cut',
   'hard (?:boiled|cooked)',
   'of (?:your )?choice',
   'to taste',

@@ -115,6 +115,8 @@ describe('preserved forms', () => {
     ['tomatoes', '14 oz, diced', 'can', 'tinned-tomato'],
     ['peaches in light syrup', null, null, 'tinned-peach'],
     ['ginger', 'ground', null, 'ground-ginger'],
+    ['coriander', 'finely ground', null, 'ground-coriander'],
+    ['almonds', 'toasted and finely ground', null, 'almond'],
   ])('"%s" with note %j and unit %j is %s', (name, note, unit, expectedId) => {
     expect(matchId(name, note, unit)).toBe(expectedId)
   })
