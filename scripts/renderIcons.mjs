@@ -1,4 +1,4 @@
-// Renders the PNG files that app.json names from assets/pipkin.svg: node scripts/renderIcons.mjs
+// Renders the PNG files that app.json names from assets/pipkin.svg: npm run icons
 import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 
