@@ -1,36 +1,36 @@
-import { isFoodWord, splitWords } from '../text/vocabulary'
-import { findBoxesAbove, findBoxesBelow } from './geometry/neighbors'
+import { parseUnit } from '../ingredient/parseUnit'
+import { FACT_LABEL_WORDS, isFoodWord, splitWords, TIME_UNITS, VERBS } from '../text/vocabulary'
 
-const MAX_MARGIN_OFFSET_EM = 1.5
+const MAX_EDGE_OFFSET_EM = 1.5
 const MAX_RUNNING_HEAD_WORD_COUNT = 6
-const PAGE_NUMBER_PATTERN = /^\d{1,3}(?![.)\d/])\W+\p{Lu}|\p{L}\W+\d{2,3}$|\p{L} ?[|·•] ?\d$/u
-const PRICED_ITEM_PATTERN = /\s[$£€]?\d+[.,]\d\d$/
+const PAGE_NUMBER_PATTERN = /^\d{1,3}(?![.)\d/])[\W\d]+\p{Lu}\p{L}{2}|^\p{Lu}.*\p{L}{3}\W+\d{2,3}$|\p{L} ?[|·•] ?\d$/u
+const MIN_PRICE_COUNT = 4
+const PRICE_PATTERN = /(?:^|[\s$£€])\d+[.,]\d\d(?: ?€| [A-Z])?$/
+const SUM_PATTERN = /^(?:sub-?)?(?:total|summe|totale|totaal)(?! \p{L}{3})/iu
 
 /** Returns whether `text` is a speck, an ornament or a page number, and not a word. */
 export function isStrayMark(text) {
   const words = splitWords(text)
-  return /\d/.test(text)
-    ? words.length === 0 && !/[.)]$/.test(text)
-    : words.every(word => word.length <= 2) && text.length < 3
+  return words.length === 0 ? !/\d[.)]$/.test(text) : text.length < 3
 }
 
-export const isPricedItem = text => PRICED_ITEM_PATTERN.test(text)
+/** A till receipt lists foods and amounts as a recipe does, but with prices and their sum. */
+export const isReceipt = lines =>
+  lines.filter(line => PRICE_PATTERN.test(line)).length >= MIN_PRICE_COUNT && lines.some(line => SUM_PATTERN.test(line))
 
-/** Removes the lines that stand alone at the top or the foot of the page, with a page number. */
+function isRunningHead(text) {
+  const words = splitWords(text)
+  const [firstWord] = words
+  if (!PAGE_NUMBER_PATTERN.test(text) || !firstWord || words.length > MAX_RUNNING_HEAD_WORD_COUNT) return false
+
+  const startsRecipeLine =
+    [VERBS, FACT_LABEL_WORDS, TIME_UNITS].some(wordSet => wordSet.has(firstWord)) || parseUnit(firstWord)
+  return !startsRecipeLine && firstWord !== 'step' && !words.some(isFoodWord)
+}
+
+/** Removes the names of books and chapters that stand with a page number at the top or the foot of the page. */
 export function removeRunningHeads(boxes) {
-  const isNear = (box, edgeBox) => Math.abs(box.y - edgeBox.y) < MAX_MARGIN_OFFSET_EM * box.em
-  const isAloneAtEdge = box =>
-    (isNear(box, boxes[0]) && findBoxesBelow(boxes, box).length === 0) ||
-    (isNear(box, boxes.at(-1)) && findBoxesAbove(boxes, box).length === 0)
-  const isRunningHead = box => {
-    const words = splitWords(box.text)
-    const isShortName = words.length <= MAX_RUNNING_HEAD_WORD_COUNT && !/^(?:serv|makes|feeds|step)/i.test(box.text)
-    return (
-      PAGE_NUMBER_PATTERN.test(box.text) &&
-      isShortName &&
-      isAloneAtEdge(box) &&
-      !(isNear(box, boxes[0]) && words.some(isFoodWord))
-    )
-  }
-  return boxes.filter(box => !isRunningHead(box))
+  const isAtEdge = box =>
+    [boxes[0], boxes.at(-1)].some(edgeBox => Math.abs(box.y - edgeBox.y) < MAX_EDGE_OFFSET_EM * box.em)
+  return boxes.filter(box => !(isAtEdge(box) && isRunningHead(box.text)))
 }

@@ -1,7 +1,8 @@
 import { parseUnit } from '../ingredient/parseUnit'
 import { getHeaderKind } from '../text/headers'
+import { joinWrappedText } from '../text/sequences'
 import { CONNECTIVES, isFoodWord, splitWords, VERBS } from '../text/vocabulary'
-import { findBoxesInRange, getOverlap } from './geometry/boxes'
+import { findBoxesInRange, getOverlap, sortTopDown } from './geometry/boxes'
 import { findBoxBeside } from './geometry/neighbors'
 
 const MAX_CELL_LENGTH = 14
@@ -9,21 +10,24 @@ const MAX_CELL_PITCH_EM = 12
 const MAX_COLUMN_GAP_EM = 0.3
 const MAX_NAME_GAP_EM = 35
 const MAX_NAME_WORD_COUNT = 10
+const MAX_VERB_NAME_WORD_COUNT = 4
 const MIN_CELL_COUNT = 2
 // The cell of a name that wraps lies between its two lines.
 const MAX_ROW_OFFSET_EM = 0.9
+const MIN_WRAPPED_OFFSET_EM = 0.3
 const PRICE_PATTERN = /^\d+[.,]\d\d$/
 const PERSON_COUNT_PATTERN = /^(\d{1,2}) ?p$/i
 const UNIT_SUFFIX_PATTERN = /\s*\((\p{L}+)(?:\)|\s+([^()]*)\))/u
 // Meal kits mark a name with footnote signs and allergen numbers.
 const FOOTNOTE_PATTERN = /\*|(?<!\([^)]*) \d{1,2}\)/g
 
+const isUnit = text => text === 'cm' || parseUnit(text) !== null
+
 function isCell(box) {
   if (box.text.length > MAX_CELL_LENGTH || PRICE_PATTERN.test(box.text) || /^\d+[.)]$/.test(box.text)) return false
   const words = splitWords(box.text).filter(word => word !== 'x' && word !== 'p' && !CONNECTIVES.has(word))
-  if (!/^[\p{N}%]/u.test(box.text))
-    return words.length === 1 && /^\p{Ll}+$/u.test(box.text) && Boolean(parseUnit(box.text))
-  return words.length === 0 || (words.length <= 2 && Boolean(parseUnit(words.join(' '))))
+  if (!/^[\p{N}%]/u.test(box.text)) return words.length === 1 && /^\p{Ll}+$/u.test(box.text) && isUnit(box.text)
+  return words.length === 0 || (words.length <= 2 && isUnit(words.join(' ')))
 }
 
 function groupIntoColumns(cells) {
@@ -39,9 +43,9 @@ function groupIntoColumns(cells) {
 }
 
 function isName(box, cell) {
-  if (!box || /^(?:• )?\p{N}/u.test(box.text) || -getOverlap(box, cell) > MAX_NAME_GAP_EM * cell.em) return false
+  if (!box || /^\p{N}|: \d/u.test(box.text) || -getOverlap(box, cell) > MAX_NAME_GAP_EM * cell.em) return false
   const words = splitWords(box.text)
-  const isInstruction = VERBS.has(words[0]) && words.length > 2
+  const isInstruction = VERBS.has(words[0]) && words.length > MAX_VERB_NAME_WORD_COUNT
   return words.length > 0 && words.length <= MAX_NAME_WORD_COUNT && !isInstruction && !getHeaderKind(box.text)
 }
 
@@ -69,8 +73,7 @@ function isAlternativeColumn(column, boxes, cells) {
 function joinRow(name, cell) {
   const text = name.text.replace(FOOTNOTE_PATTERN, '')
   const [suffix, unit, remark] = UNIT_SUFFIX_PATTERN.exec(text) ?? []
-  const hasUnitSuffix =
-    unit && (parseUnit(unit) || unit === 'cm') && splitWords(cell.text).every(word => CONNECTIVES.has(word))
+  const hasUnitSuffix = unit && isUnit(unit) && splitWords(cell.text).every(word => CONNECTIVES.has(word))
   if (!hasUnitSuffix) return { ...name, text, amountCell: cell.text }
   return { ...name, text: text.replace(suffix, remark ? ` (${remark})` : ''), amountCell: `${cell.text} ${unit}` }
 }
@@ -79,7 +82,20 @@ function findEmptyRows(rows, textBoxes) {
   const names = rows.map(row => row.name)
   const isInNameColumn = box => names.some(name => Math.abs(name.left - box.left) < box.em / 2)
   const margin = 2 * names[0].em
-  return findBoxesInRange(textBoxes, names[0].y - margin, names.at(-1).y + margin).filter(isInNameColumn)
+  return findBoxesInRange(textBoxes, names[0].y - margin, names.at(-1).y + margin).filter(
+    box => !names.includes(box) && isInNameColumn(box),
+  )
+}
+
+function findOtherNameLine(name, cell, emptyRows) {
+  const offset = cell.y - name.y
+  if (Math.abs(offset) < MIN_WRAPPED_OFFSET_EM * name.em) return undefined
+  return emptyRows.find(box => (box.y - cell.y) * offset > 0 && Math.abs(box.y - cell.y) < MAX_ROW_OFFSET_EM * name.em)
+}
+
+function joinNameLines(first, second) {
+  const text = joinWrappedText(sortTopDown([first, second]).map(box => box.text))
+  return { ...first, text, y: (first.y + second.y) / 2, right: Math.max(first.right, second.right) }
 }
 
 /** Removes the quantity columns of ingredient tables, and gives each name its `amountCell` (null when empty). */
@@ -95,8 +111,13 @@ export function joinQuantityTables(boxes) {
 
     const [, personCount] = PERSON_COUNT_PATTERN.exec(column[0].text) ?? []
     if (personCount) replacements.set(column[0], { ...column[0], text: `Serves ${personCount}` })
-    for (const box of findEmptyRows(rows, textBoxes)) replacements.set(box, { ...box, amountCell: null })
-    for (const { cell, name } of rows) replacements.set(name, joinRow(name, cell))
+    const emptyRows = findEmptyRows(rows, textBoxes)
+    for (const box of emptyRows) replacements.set(box, { ...box, amountCell: null })
+    for (const { cell, name } of rows) {
+      const otherLine = findOtherNameLine(name, cell, emptyRows)
+      if (otherLine) replacements.set(otherLine, null)
+      replacements.set(name, joinRow(otherLine ? joinNameLines(name, otherLine) : name, cell))
+    }
   }
-  return boxes.map(box => (replacements.has(box) ? replacements.get(box) : box)).filter(Boolean)
+  return sortTopDown(boxes.map(box => (replacements.has(box) ? replacements.get(box) : box)).filter(Boolean))
 }

@@ -1,5 +1,5 @@
 import { getHeaderKind } from '../text/headers'
-import { splitStepNumber } from '../text/listMarkers'
+
 import { readTextLines } from '../text/readTextLines'
 import { joinFactTables } from './factTables'
 import { findOrderedBlocks } from './geometry/blocks'
@@ -8,9 +8,9 @@ import { mergeFragments } from './geometry/fragments'
 import { describeLayout } from './geometry/lineLayout'
 import { isTallLine, rotateUpright } from './geometry/rotation'
 import { removeSkew } from './geometry/skew'
-import { isPricedItem, isStrayMark, removeRunningHeads } from './pageNoise'
+import { isReceipt, isStrayMark, removeRunningHeads } from './pageNoise'
 import { joinQuantityTables } from './quantityTables'
-import { repairCharacters } from './repairCharacters'
+import { repairBullet, repairCharacters } from './repairCharacters'
 
 const MIN_FRAMED_RATIO = 0.8
 
@@ -25,8 +25,7 @@ export function getFramedLines(page) {
   return framedLines.length > MIN_FRAMED_RATIO * lines.length ? framedLines : null
 }
 
-const startsSection = box =>
-  ['ingredients', 'steps'].includes(getHeaderKind(box.text)) || splitStepNumber(box.text).stepNumber === 1
+const startsSection = box => ['ingredients', 'steps'].includes(getHeaderKind(box.text))
 
 function readLayout(framedLines) {
   const horizontalLines = rotateUpright(framedLines).filter(line => !isTallLine(line))
@@ -38,15 +37,15 @@ function readLayout(framedLines) {
 
 /** Turns a recognized `page` into source lines (see ../text/createLine.js) in reading order. */
 export function readPageLines(page, pageIndex) {
+  if (isReceipt(page.lines)) return []
+
   const framedLines = getFramedLines(page)
   const sourceLines = framedLines ? readLayout(framedLines) : readTextLines(page.lines.join('\n'))
-  return sourceLines
-    .filter(line => !isPricedItem(line.text))
-    .map((line, index) => ({
-      ...line,
-      text: repairCharacters(line.text),
-      sourceText: line.text,
-      breakBefore: index === 0 ? 'column' : line.breakBefore,
-      pageIndex,
-    }))
+  return sourceLines.map((line, index) => ({
+    ...line,
+    text: repairCharacters(line.text),
+    sourceText: repairBullet(line.text),
+    breakBefore: index === 0 ? 'column' : line.breakBefore,
+    pageIndex,
+  }))
 }

@@ -1,3 +1,4 @@
+import { pluralizeWord } from '../../domain/inflection'
 import { parseIngredientLine } from '../ingredient/parseIngredientLine'
 import { parseUnit } from '../ingredient/parseUnit'
 import { countWords, isFoodWord, SIZES, splitWords, STAPLES } from '../text/vocabulary'
@@ -16,10 +17,9 @@ const insertSlash = digits => `${digits[0]}/${digits[1]}`
 
 // The first match applies. Each is [pattern, replacement, warningCode].
 const AMOUNT_REPAIRS = [
-  [/^[lI|!](?=\/\d| ?\d|[ ¼-¾]|(?:tsp|tbsp|cup|kg|lb)\b)/, '1', REPAIRED],
-  [/^L(?= \p{L})/u, '1', REPAIRED],
+  [/^[IL|!](?= \p{L})/u, '1', REPAIRED],
   [/^(\d)([123]\/[2348])(?!\d)/, '$1 $2', REPAIRED],
-  [/^(?:1?[%¥VY]|\/)([2348])(?= ?\p{L})/u, '1/$1', REPAIRED],
+  [/^\/(?=[2348] ?\p{L})/u, '1/', REPAIRED],
   [new RegExp(`^${SLASHLESS_FRACTION}(?= ?${FRACTIONAL_UNIT})`, 'i'), insertSlash, REPAIRED],
   [
     new RegExp(`^([1-4]) ?${SLASHLESS_FRACTION}(?= ?${FRACTIONAL_UNITS})`, 'i'),
@@ -39,22 +39,36 @@ const AMOUNT_REPAIRS = [
 
 // These stand without a number: "Pinch of salt".
 const SELF_COUNTING_UNITS = new Set(['pinch', 'dash', 'splash', 'handful', 'knob', 'bunch', 'sprig', 'drop', 'leaf'])
-const MAX_PLAUSIBLE_QUANTITIES = { tsp: 10, tbsp: 11, cup: 12, lb: 12, kg: 10, l: 10, g: 5000, ml: 5000, oz: 64 }
-const MAX_PLAUSIBLE_COUNT = 60
-const SINGULAR_AFTER_PLURAL_PATTERN = /^(?:[2-9]|\d\d) ?(?:cup|teaspoon|tablespoon|pound) /i
+const MAX_PLAUSIBLE_QUANTITIES = { tsp: 10, tbsp: 11, cup: 11, lb: 12, kg: 10, l: 10, g: 5000, ml: 5000, oz: 64 }
+const MAX_PLAUSIBLE_COUNT = 50
+// A fraction is often read as a 2 or a 4, and then the unit or the name does not agree with it.
+const SINGULAR_AFTER_PLURAL_PATTERN = /^(?:[24]|\d\d) ?(?:cup|teaspoon|tablespoon|pound) /i
 const PLURAL_AFTER_ONE_PATTERN = /^1 ?(?:cups|teaspoons|tablespoons|pounds|ounces)\b/i
-const SLASHLESS_COUNT_PATTERN = new RegExp(`^${SLASHLESS_FRACTION} `)
+const SPLIT_NUMBER_PATTERN = /^\d \d \p{L}/u
+const MIN_DISAGREEING_COUNT = 4
+
+function isSingularFood(name) {
+  const words = splitWords(name ?? '')
+  return (
+    words.length > 0 &&
+    isFoodWord(words.at(-1)) &&
+    !words.some(word => word.endsWith('s')) &&
+    pluralizeWord(words.at(-1)) !== words.at(-1)
+  )
+}
 
 function isImplausible(text, { quantity, unit, name }) {
   if (quantity === 0 || quantity > (MAX_PLAUSIBLE_QUANTITIES[unit] ?? MAX_PLAUSIBLE_COUNT)) return true
-  if (SINGULAR_AFTER_PLURAL_PATTERN.test(text) || PLURAL_AFTER_ONE_PATTERN.test(text)) return true
-  // "12 onion" was "½ onion".
-  return !unit && SLASHLESS_COUNT_PATTERN.test(text) && !splitWords(name ?? '').some(word => word.endsWith('s'))
+  if (
+    [SINGULAR_AFTER_PLURAL_PATTERN, PLURAL_AFTER_ONE_PATTERN, SPLIT_NUMBER_PATTERN].some(pattern => pattern.test(text))
+  )
+    return true
+  return !unit && quantity >= MIN_DISAGREEING_COUNT && isSingularFood(name)
 }
 
 function isAmountLost(row) {
   const words = splitWords(row.text)
-  const unit = words.slice(0, 2).map(parseUnit).find(Boolean)
+  const unit = parseUnit(words[0] ?? '') ?? (isFoodWord(words[0] ?? '') ? null : parseUnit(words[1] ?? ''))
   if (unit && words.length > 1) return !SELF_COUNTING_UNITS.has(unit)
   if (countWords(words, STAPLES) > 0) return false
 

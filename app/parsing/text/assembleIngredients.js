@@ -1,16 +1,29 @@
 import { hasMarker, startsBlock } from './createLine'
 import { sumEvidence } from './evidence'
 import { joinWrappedText, splitIntoRuns } from './sequences'
-import { CONNECTIVES, REMARKS, STAPLES } from './vocabulary'
+import { CONNECTIVES, isFoodWord, REMARKS, STAPLES } from './vocabulary'
 
 const MIN_INDENT_EM = 0.45
 const MAX_ROW_LINE_COUNT = 6
 const MAX_SUBHEADING_WORD_COUNT = 5
 const MIN_MARKED_RATIO = 0.4
+// The longest line of a list of short lines is not full.
+const MIN_WRAPPED_LENGTH = 16
+const TRAILING_AMOUNT_PATTERN = /\b(?:or|about|plus) [\d/]+(?: \([^()]*\))?$/
 
 const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0
 const getIndent = (line, row) => [...row.slice(1), line].reduce((indentEm, rowLine) => indentEm + rowLine.indentEm, 0)
 const isIndented = (line, row) => getIndent(line, row) > MIN_INDENT_EM
+
+function isComplete(row) {
+  const { text, words } = row.at(-1)
+  return (
+    text.length < MIN_WRAPPED_LENGTH ||
+    /[.)]$/.test(text) ||
+    isFoodWord(words.at(-1) ?? '') ||
+    REMARKS.has(words.at(-1))
+  )
+}
 
 function hasOpenParenthesis(row) {
   const text = row.map(line => line.text).join('')
@@ -25,10 +38,10 @@ const WRAP_EVIDENCE = [
   [3, (line, row) => hasOpenParenthesis(row) && line.text.includes(')')],
   [2, isIndented],
   [2, line => line.isTight],
-  [1, line => line.followsFullLine],
-  [-1.5, line => !line.followsFullLine],
+  [1, (line, row) => line.followsFullLine && row.at(-1).text.length >= MIN_WRAPPED_LENGTH],
+  [-1.5, line => !line.followsFullLine && !line.isTight],
   [1, line => line.startsLowercase],
-  [3, line => /^\((?!optional\) \S)/i.test(line.text)],
+  [3, line => /^\((?!optional\) \S|\d[^()]*\) \p{L})/iu.test(line.text)],
   [
     3,
     line =>
@@ -40,7 +53,13 @@ const WRAP_EVIDENCE = [
   [1.5, (line, row, list) => list.isBulleted && row[0].hasBullet],
   [-3, line => line.startsWithAmount],
   [-3, line => line.startsWithUnit && line.hasFood && !line.startsWithAmount],
-  [-1, line => STAPLES.has(line.words[0]) && line.hasFood],
+  [-1.5, (line, row) => STAPLES.has(line.words[0]) && line.hasFood && isComplete(row)],
+  [1, (line, row) => line.followsFullLine && !isComplete(row)],
+  [0.75, line => line.followsFullLine && line.startsLowercase && line.words.length === 1],
+  [-1.5, (line, row) => line.startsUppercase && !isIndented(line, row)],
+  [4, (line, row) => line.followsFullLine && TRAILING_AMOUNT_PATTERN.test(row.at(-1).text)],
+  [3, line => /^\([^()]*\)$/.test(line.text)],
+  [2, (line, row) => row.length === 1 && row[0].startsWithMeasure && row[0].words.length === 1],
   [-2, (line, row) => row.length > 1 && line.indentEm < -MIN_INDENT_EM],
   [-1.5, line => line.breakBefore === 'paragraph'],
 ]

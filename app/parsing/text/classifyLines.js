@@ -1,6 +1,6 @@
 import { continuesSentence, hasMarker, startsBlock } from './createLine'
 import { sumEvidence } from './evidence'
-import { EVIDENCE_BY_ROLE } from './roleEvidence'
+import { EVIDENCE_BY_ROLE, MIN_HEADING_FONT_SCALE } from './roleEvidence'
 
 const ROLES = Object.keys(EVIDENCE_BY_ROLE)
 const MAX_HEADING_WORD_COUNT = 10
@@ -10,11 +10,13 @@ const SWITCH_COSTS = { afterHeader: 0, betweenBlocks: 1, betweenParagraphs: 2, b
 // The usual order is introduction, ingredients, steps.
 const NEXT_ROLES = { other: 'ingredient', ingredient: 'step' }
 const USUAL_ORDER_FACTOR = 0.5
+// The middle of a sentence says less than its start: a step wraps to "olive oil, lemon juice, dill,".
+const WRAPPED_LINE_FACTOR = 0.4
 
 function getSwitchCost(line, previousLine) {
   if (previousLine?.role === 'header') return SWITCH_COSTS.afterHeader
   if (!previousLine || previousLine.role) return SWITCH_COSTS.betweenBlocks
-  if (continuesSentence(line, previousLine)) return SWITCH_COSTS.withinSentence
+  if (previousLine.text === '' || continuesSentence(line, previousLine)) return SWITCH_COSTS.withinSentence
   if (startsBlock(line)) return SWITCH_COSTS.betweenBlocks
   return line.breakBefore ? SWITCH_COSTS.betweenParagraphs : SWITCH_COSTS.betweenLines
 }
@@ -24,20 +26,27 @@ function getTransitionCost(fromRole, toRole, switchCost) {
   return NEXT_ROLES[fromRole] === toRole ? switchCost * USUAL_ORDER_FACTOR : switchCost
 }
 
+function isShortPhrase(line) {
+  const isPhrase = line.isAllCapitals || (!line.endsSentence && !line.startsLowercase && !hasMarker(line))
+  return isPhrase && line.words.length <= MAX_HEADING_WORD_COUNT && line.role !== 'header' && !line.factCertainty
+}
+
 /** A recipe's heading is a short line that only servings and times separate from an ingredients header. */
 function isRecipeHeading(line, index, lines) {
+  if (!isShortPhrase(line) || (line.role && line.section !== 'notes')) return false
+
   let nextIndex = index + 1
   while (lines[nextIndex]?.role === 'facts') nextIndex++
-  const isShortPhrase = line.words.length <= MAX_HEADING_WORD_COUNT && (!line.endsSentence || line.isAllCapitals)
-  const isBeforeHeader = lines[nextIndex]?.headerKind === 'ingredients' && lines[nextIndex].breakBefore !== 'column'
-  return isBeforeHeader && isShortPhrase && !line.startsLowercase && (!hasMarker(line) || line.isAllCapitals)
+  const isStyled = line.isAllCapitals || line.fontScale >= MIN_HEADING_FONT_SCALE
+  return lines[nextIndex]?.headerKind === 'ingredients' && (isStyled || lines[nextIndex].breakBefore !== 'column')
 }
 
 function extendPaths(paths, line, switchCost) {
+  const evidenceFactor = switchCost === SWITCH_COSTS.withinSentence ? WRAPPED_LINE_FACTOR : 1
   return ROLES.map(role => {
     const scores = paths.map(path => path.score - getTransitionCost(path.role, role, switchCost))
     const bestScore = Math.max(...scores)
-    const score = bestScore + sumEvidence(EVIDENCE_BY_ROLE[role], line)
+    const score = bestScore + evidenceFactor * sumEvidence(EVIDENCE_BY_ROLE[role], line)
     return { role, line, score, previousPath: paths[scores.indexOf(bestScore)] }
   })
 }
@@ -50,8 +59,10 @@ export function classifyLines(markedLines) {
   const firstLine = markedLines.find(line => line.role !== 'clutter')
   const lines = markedLines.map((line, index) => ({
     ...line,
+    ...(isRecipeHeading(line, index, markedLines) && { role: 'other', isRecipeHeading: true }),
     isFirst: line === firstLine,
-    isRecipeHeading: !line.role && isRecipeHeading(line, index, markedLines),
+    precedesFacts:
+      isShortPhrase(line) && markedLines[index + 1]?.role === 'facts' && !startsBlock(markedLines[index + 1]),
   }))
 
   let paths = [{ role: 'other', score: 0 }]

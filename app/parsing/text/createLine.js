@@ -82,7 +82,7 @@ export function createLine(sourceLine, hasMixedCase) {
     hasLaterInstruction: laterSentences.some(sentence => isInstruction(splitWords(sentence))),
     hasFood: words.some(isFoodWord),
     endsSentence: SENTENCE_END_PATTERN.test(text),
-    isOpenEnded: /[,&(/-]$/.test(text) || (/\p{L}$/u.test(text) && CONNECTIVES.has(words.at(-1))),
+    isOpenEnded: /[,&(/-]$/.test(text) || (/ \p{L}{1,5}$/u.test(text) && CONNECTIVES.has(words.at(-1))),
   }
 }
 

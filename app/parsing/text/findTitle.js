@@ -4,19 +4,21 @@ import { sumEvidence } from './evidence'
 import { joinWrappedText, splitIntoRuns } from './sequences'
 
 const MIN_WRAPPED_FONT_SCALE = 1.15
-const MAX_WRAPPED_FONT_RATIO = 1.3
-const MAX_FONT_SCALE = 2.5
+const MAX_WRAPPED_FONT_RATIO = 1.25
+const MAX_FONT_SCALE = 2
 const MAX_TITLE_WORD_COUNT = 14
 const MIN_LETTER_RATIO = 0.7
+const MIN_MEAN_WORD_LENGTH = 3.2
 const MIN_TITLE_SCORE = -1
 
 const countLetters = words => words.reduce((count, word) => count + word.length, 0)
 
 const TITLE_EVIDENCE = [
-  [3, title => Math.log2(Math.min(title.fontScale, MAX_FONT_SCALE))],
+  [4, title => Math.log2(Math.min(title.fontScale, MAX_FONT_SCALE))],
   [1.5, title => title.lines.some(line => line.hasFood)],
+  [1, title => title.lines.at(-1).precedesFacts],
   [1.5, title => title.lines.at(-1).isRecipeHeading],
-  [1, title => title.lines[0].isFirst],
+  [0.75, title => title.lines[0].isFirst],
   [0.5, title => title.lines[0].isAllCapitals],
   [-0.75, title => title.words.length === 1],
   [-2, title => title.lines[0].startsLowercase],
@@ -24,7 +26,7 @@ const TITLE_EVIDENCE = [
   [-2, title => title.words.length > MAX_TITLE_WORD_COUNT],
   [-3, title => /^["“]|["”]$|:$/.test(title.text)],
   [-3, title => countLetters(title.words) < Math.max(3, MIN_LETTER_RATIO * title.text.length)],
-  [-3, title => title.words.every(word => word.length < 4) && !title.lines[0].hasFood],
+  [-3, title => countLetters(title.words) < MIN_MEAN_WORD_LENGTH * title.words.length && !title.lines[0].hasFood],
   [-2, title => title.isAfterLists],
   [-2, title => title.isOnLaterPage],
 ]

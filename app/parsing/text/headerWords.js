@@ -5,7 +5,7 @@ const splitList = text => text.split(/,\s*/)
 export const HEADER_WORDS = {
   english: {
     ingredients: splitList(`ingredients, ingredient, ingredient list, ingredients list, list of ingredients,
-      the ingredients, recipe ingredients, ingredients needed, you will need, you'll need, you need, what you need,
+      the ingredients, recipe ingredients, ingredients needed, required, you will need, you'll need, you need, what you need,
       what you'll need, what you will need, shopping list, what we send, in your box, gather`),
     steps: splitList(`method, the method, directions, direction, instructions, instruction, preparation, steps,
       procedure, process, cooking instructions, cooking directions, cooking method, cooking steps, recipe instructions,
@@ -28,10 +28,12 @@ export const HEADER_WORDS = {
   },
   french: {
     ingredients: splitList('ingredients, les ingredients, liste des ingredients, il vous faut, dans votre box'),
-    steps: splitList('preparation, la preparation, etapes, les etapes, instructions, realisation, methode, la recette'),
+    steps: splitList(
+      'preparation, etapes de la recette, etapes, les etapes, instructions, realisation, methode, la recette',
+    ),
     nutrition: splitList('valeurs nutritionnelles, informations nutritionnelles, apports nutritionnels, par portion'),
     notes:
-      splitList(`astuce, astuces, l'astuce du chef, astuce du chef, conseil, conseils, le conseil du chef, remarque,
+      splitList(`astuce, astuces, l'astuce du chef, astuce du chef, conseil, conseils, le conseil du chef, remarque, suggestion,
       variante, ustensiles, mes ustensiles, materiel, allergenes, le saviez-vous`),
     sectionPrefixes: splitList("pour le, pour la, pour les, pour l', pour servir"),
     components: splitList(

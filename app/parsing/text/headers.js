@@ -40,7 +40,7 @@ export function parseSectionTitle(line) {
   const title = text.replace(DECORATION_PATTERN, '')
   const titleWithoutRemark = title.replace(/\s*\(.*\)$/, '')
   const normalizedTitle = normalizeText(titleWithoutRemark)
-  if (!title || /[\p{N}:]/u.test(titleWithoutRemark)) return null
+  if (!title || text.startsWith('(') || /[\p{N}:]/u.test(titleWithoutRemark)) return null
   if (normalizedTitle.split(/\s+/).length > MAX_SECTION_TITLE_WORD_COUNT) return null
 
   const isMarkedAsHeading = /:[*_\s]*$/.test(text) || EMPHASIS_PATTERN.test(text)

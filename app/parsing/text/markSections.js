@@ -25,21 +25,25 @@ function getFixedRole(line, previousLine) {
   if (line.factCertainty === 'certain') return 'facts'
   if (line.factCertainty && previousLine?.role === 'facts' && !startsBlock(line)) return 'facts'
 
-  const isWrapped = continuesSentence(line, previousLine)
+  const isWrapped = !startsBlock(line) && continuesSentence(line, previousLine)
   if (isWrapped ? previousLine.role === 'clutter' : line.stepNumber === null && isClutter(line.text)) return 'clutter'
   return null
 }
 
-function endsSection(line, previousLine, lastStepNumber) {
+function endsSection(line, previousLine, lastNumberedLine) {
   if (previousLine.role === 'header') return false
   if (line.breakBefore === 'column') return true
   if (previousLine.section === 'ingredients') {
     const isSentence = line.startsWithInstruction && line.words.length >= MIN_INSTRUCTION_WORD_COUNT
     return isSentence && !line.hasBullet && !continuesSentence(line, previousLine)
   }
+  if (previousLine.section === 'steps' || (line.stepNumber !== null && lastNumberedLine?.section === 'notes'))
+    return false
+
   // Steps resume after a tip box with the next number.
-  const resumesSteps = lastStepNumber !== null && line.stepNumber === lastStepNumber + 1
-  return previousLine.section !== 'steps' && (line.breakBefore === 'gap' || resumesSteps)
+  return (
+    line.breakBefore === 'gap' || (lastNumberedLine !== null && line.stepNumber === lastNumberedLine.stepNumber + 1)
+  )
 }
 
 /**
@@ -48,15 +52,15 @@ function endsSection(line, previousLine, lastStepNumber) {
  */
 export function markSections(lines) {
   const markedLines = []
-  let lastStepNumber = null
+  let lastNumberedLine = null
   for (const unmarkedLine of lines) {
     const previousLine = markedLines.at(-1)
     const line = { ...unmarkedLine, factCertainty: getFactCertainty(unmarkedLine) }
     const role = getFixedRole(line, previousLine)
     const inheritedSection =
-      previousLine && !endsSection(line, previousLine, lastStepNumber) ? previousLine.section : null
+      previousLine && !endsSection(line, previousLine, lastNumberedLine) ? previousLine.section : null
     const section = role === 'header' ? line.headerKind : inheritedSection
-    if (line.stepNumber !== null) lastStepNumber = section === 'notes' ? null : line.stepNumber
+    if (line.stepNumber !== null) lastNumberedLine = { ...line, section }
     markedLines.push({ ...line, section, role: role ?? (section === 'notes' ? 'note' : null) })
   }
   return markedLines

@@ -21,6 +21,7 @@ const INGREDIENT_EVIDENCE = [
   [0.5, line => line.hasBullet || line.sectionTitle],
   [-0.7, line => countUpTo(line, METHOD_WORDS)],
   [-1, line => !isShort(line) && !line.startsWithAmount],
+  [-1.5, line => !isShort(line) && !line.startsWithAmount && line.endsSentence && line.startsUppercase],
   [-3, line => line.factCertainty],
 ]
 
@@ -40,7 +41,7 @@ const OTHER_EVIDENCE = [
   [1, line => countUpTo(line, NARRATIVE_WORDS)],
   [3, isLarge],
   [4, line => line.isFirst && !line.hasBullet && !line.startsWithAmount && !line.endsSentence && !line.section],
-  [6, line => line.isRecipeHeading],
+  [2, line => line.precedesFacts && !line.startsWithAmount],
 ]
 
 export const EVIDENCE_BY_ROLE = { other: OTHER_EVIDENCE, ingredient: INGREDIENT_EVIDENCE, step: STEP_EVIDENCE }

@@ -6,50 +6,62 @@ const MAX_LINES_PER_INSTRUCTION = 4
 const isInstruction = line => (line.startsWithInstruction && !line.startsLowercase) || line.hasLaterInstruction
 const readsAsInstructions = run => run.filter(isInstruction).length * MAX_LINES_PER_INSTRUCTION >= run.length
 const isMarkedAsSteps = run => run.some(line => line.section === 'steps' || line.stepNumber !== null)
+
 const isMeasured = line => line.startsWithMeasure || (line.hasFood && (line.startsWithAmount || line.startsWithUnit))
+const isNamed = line => line.sectionTitle || line.startsWithMeasure || line.hasFood
+const readsAsIngredients = run => run.filter(isNamed).length >= run.length / 2
 
-function findRuns(lines, role, startsRun) {
-  const contentLines = lines.filter(line => line.role !== 'clutter' && line.role !== 'facts')
-  const runs = splitIntoRuns(contentLines, (line, run) => line.role !== run[0].role || startsRun(line))
-  return runs.filter(run => run[0].role === role)
+/** Returns the runs of lines that share a role and a block, without clutter and facts. */
+function findRuns(lines) {
+  const blocks = splitIntoRuns(lines, startsBlock)
+  return blocks.flatMap(block => {
+    const contentLines = block.filter(line => line.role !== 'clutter' && line.role !== 'facts')
+    return splitIntoRuns(contentLines, (line, run) => line.role !== run[0].role)
+  })
 }
 
-/** Returns the runs of lines that are the ingredient list, and not captions or stray names of foods. */
-function selectIngredientRuns(lines) {
-  const runs = findRuns(lines, 'ingredient', line => line.breakBefore === 'gap' && !line.section)
-  const hasList = run => run.filter(isMeasured).length > 1
-  const isListed = run => run.some(line => line.section === 'ingredients') || hasList(run)
-  if (!runs.some(isListed)) return runs
+/** Returns the lines of the ingredient list, without captions and stray names of foods. */
+function selectIngredientLines(runs) {
+  const isIngredientRun = run => run?.[0].role === 'ingredient'
+  const isList = (run, index) =>
+    isIngredientRun(run) && (run.filter(isMeasured).length > 1 || runs[index - 1]?.at(-1).headerKind === 'ingredients')
+  if (!runs.some(isList)) return runs.filter(isIngredientRun).flat()
 
-  const followsList = (run, index) => runs[index - 1]?.at(-1).index === run[0].index - 1 && isListed(runs[index - 1])
-  return runs.filter((run, index) => isListed(run) || (followsList(run, index) && run.some(isMeasured)))
-}
-
-/** Returns the runs of lines that are the method, and not an introduction, a caption or an article beside it. */
-function selectStepRuns(lines, firstIngredientIndex) {
-  const runs = findRuns(lines, 'step', startsBlock)
-  const hasMarkedRun = runs.some(isMarkedAsSteps)
   const selectedRuns = []
-  for (const run of runs) {
-    const previousLine = selectedRuns.at(-1)?.at(-1)
-    const isAfterIngredients = run[0].index > firstIngredientIndex
-    const isAdjacent = previousLine?.index === run[0].index - 1
-    const isContinuation =
-      continuesSentence(run[0], previousLine) ||
-      (readsAsInstructions(run) && (isAdjacent || (previousLine && run.length > 1)))
-    const isUnmarkedMethod = !hasMarkedRun && isAfterIngredients && (!previousLine || readsAsInstructions(run))
+  runs.forEach((run, index) => {
+    const isBesideList = (index > 0 && selectedRuns.at(-1) === runs[index - 1]) || isList(runs[index + 1], index + 1)
+    const isPartOfList =
+      isIngredientRun(run) && (isBesideList || run[0].section === 'ingredients') && readsAsIngredients(run)
+    if (isList(run, index) || isPartOfList) selectedRuns.push(run)
+  })
+  return selectedRuns.flat()
+}
+
+/** Returns the lines of the method, without an introduction, a caption or an article beside it. */
+function selectStepLines(runs, firstIngredientIndex) {
+  const stepRuns = runs.filter(run => run[0].role === 'step')
+  const hasMarkedStart = stepRuns.flat().some(line => line.section === 'steps' || line.stepNumber === 1)
+  const selectedRuns = []
+  runs.forEach((run, index) => {
+    if (run[0].role !== 'step') return
+
+    const previousRun = selectedRuns.at(-1)
+    const isNext = previousRun && (previousRun === runs[index - 1] || run.length > 1)
+    const isContinuation = continuesSentence(run[0], previousRun?.at(-1)) || (isNext && readsAsInstructions(run))
+    const followsIngredients = runs[index - 1]?.[0].role === 'ingredient' && !previousRun
+    const isUnmarkedMethod =
+      !hasMarkedStart && run[0].index > firstIngredientIndex && (followsIngredients || readsAsInstructions(run))
     if (isMarkedAsSteps(run) || isContinuation || isUnmarkedMethod) selectedRuns.push(run)
-  }
-  return selectedRuns.length > 0
-    ? selectedRuns
-    : runs.filter(run => run[0].startsWithInstruction && readsAsInstructions(run))
+  })
+  if (selectedRuns.length > 0) return selectedRuns.flat()
+  return stepRuns.filter(run => run[0].startsWithInstruction && readsAsInstructions(run)).flat()
 }
 
 /** Returns the classified `lines` of one recipe, with the role 'other' for those that stand apart from its lists. */
 export function selectLines(lines) {
-  const ingredientLines = selectIngredientRuns(lines).flat()
-  const stepLines = selectStepRuns(lines, ingredientLines[0]?.index ?? Infinity).flat()
-  const selectedLines = new Set([...ingredientLines, ...stepLines])
+  const runs = findRuns(lines)
+  const ingredientLines = selectIngredientLines(runs)
+  const selectedLines = new Set([...ingredientLines, ...selectStepLines(runs, ingredientLines[0]?.index ?? Infinity)])
   const isRejected = line => (line.role === 'ingredient' || line.role === 'step') && !selectedLines.has(line)
   return lines.map(line => (isRejected(line) ? { ...line, role: 'other' } : line))
 }

@@ -7,12 +7,12 @@ const MIN_FONT_SCALE_RATIO = 0.85
 
 const hasRole = (lines, role) => lines.some(line => line.role === role)
 
-function isHeading(line, titleFontScale) {
-  if (line.sectionTitle || line.role === 'header') return false
-  if (line.isRecipeHeading) return true
+function isHeading(line, previousLine, titleFontScale) {
+  if (line.sectionTitle || line.role !== 'other' || line.words.length > MAX_HEADING_WORD_COUNT) return false
 
   const isLarge = line.fontScale >= Math.max(MIN_HEADING_FONT_SCALE, titleFontScale * MIN_FONT_SCALE_RATIO)
-  return line.role === 'other' && isLarge && line.words.length <= MAX_HEADING_WORD_COUNT && line.breakBefore !== null
+  if (isLarge) return line.breakBefore !== null
+  return (line.isRecipeHeading || line.precedesFacts) && previousLine.role !== 'ingredient'
 }
 
 function startsWithIngredients(lines) {
@@ -29,7 +29,7 @@ export function splitRecipes(lines) {
     (maximum, line) => (line.hasFood ? Math.max(maximum, line.fontScale) : maximum),
     1,
   )
-  const parts = splitIntoRuns(lines, line => isHeading(line, titleFontScale))
+  const parts = splitIntoRuns(lines, (line, part) => isHeading(line, part.at(-1), titleFontScale))
 
   let hasSteps = false
   const recipes = splitIntoRuns(parts, (part, previousParts) => {

@@ -6,12 +6,14 @@ const MIN_SPACED_PITCH_RATIO = 1.24
 const MAX_TIGHT_PITCH_RATIO = 0.86
 const WRAP_TOLERANCE_CHARACTERS = 3
 const CAPITALS_WIDTH_RATIO = 1.2
+// On a curled page the height of a frame says less about the font size than its width does.
+const HEIGHT_WEIGHT = 0.3
 
 const getWindow = (items, index) => items.slice(Math.max(0, index - WINDOW_RADIUS), index + WINDOW_RADIUS + 1)
 
 function measureFontSize(box) {
   const em = box.text === box.text.toUpperCase() ? box.em / CAPITALS_WIDTH_RATIO : box.em
-  return Math.sqrt(em * box.height)
+  return em ** (1 - HEIGHT_WEIGHT) * box.height ** HEIGHT_WEIGHT
 }
 
 function followsFullLine(block, index) {

@@ -63,7 +63,7 @@ export function removeSkew(boxes) {
   return sortTopDown(
     boxes.map(box => {
       const y = box.y - slope * getCenterX(box)
-      const height = Math.max(box.height - magnitude * getWidth(box), box.height / 4)
+      const height = Math.max(box.height - magnitude * getWidth(box), box.height / 3)
       return { ...box, left: box.left - drift * y, right: box.right - drift * y, y, height }
     }),
   )
