@@ -20,7 +20,7 @@ export const STRESS_RECIPES = [
     nutrition: { kcal: 1085, proteinG: 32.5, carbsG: 128, fatG: 44.5 },
     isFavorite: true,
     ingredients: [
-      'For the roasted vegetables, which can be made a day ahead:',
+      'For the roasted vegetables:',
       '500 g celeriac, peeled and cut into pieces about the size of a walnut',
       '3 carrots',
       '2 parsnips',
