@@ -26,9 +26,11 @@ function splitWords(normalizedText) {
     .filter(Boolean)
 }
 
+const splitName = name => splitWords(normalizeText(name).replace(PARENTHESES_PATTERN, ' '))
+
 /** Returns the lowercase, accent-free words of `name` outside parentheses. Non-blank text has at least one word. */
 export function getNameWords(name) {
-  const words = splitWords(normalizeText(name).replace(PARENTHESES_PATTERN, ' '))
+  const words = splitName(name)
   return words.length > 0 ? words : name.toLowerCase().split(/\s+/).filter(Boolean)
 }
 
@@ -51,8 +53,8 @@ export function getRowDescriptors(note, unit) {
  * the fresh entry: ("leeks", "frozen") gives "frozen leek".
  */
 export function normalizeIngredientName(name, note, unit) {
-  const words = getNameWords(name)
-  if (!words.some(isFoodWord)) return toSingular(words.join(' '))
+  const words = splitName(name)
+  if (!words.some(isFoodWord)) return toSingular(getNameWords(name).join(' '))
 
   const rowDescriptors = getRowDescriptors(note, unit)
   const nameForms = words.map(word => FORM_SYNONYMS.get(word) ?? word)

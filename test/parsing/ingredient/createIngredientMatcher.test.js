@@ -238,6 +238,10 @@ describe('normalizeIngredientName', () => {
     expect(normalizeIngredientName('lychees', 'drained', 'can')).toBe('canned lychee')
   })
 
+  test('adds no form to a name without a food word', () => {
+    expect(normalizeIngredientName('???', 'frozen')).toBe('???')
+  })
+
   test('never returns a blank name for non-blank text', () => {
     fc.assert(
       fc.property(nonBlankTextArbitrary, name => {
