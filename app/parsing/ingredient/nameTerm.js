@@ -1,7 +1,8 @@
 import { pluralizeWord, singularizeWord } from '../../domain/inflection'
 import { EXCLUDED_CATEGORIES_BY_FORM, FORM_SYNONYMS, NEUTRAL_WORDS, QUALIFIER_WORDS } from './matchingWords'
 
-const NUMBER_PATTERN = /^\d+$/
+// A number, or the empty stem of a lone apostrophe.
+const NON_WORD_PATTERN = /^\d*$/
 
 // The round trip gives the singular and the plural one stem, even where the singular is ambiguous ("pasties").
 function getStem(word) {
@@ -15,7 +16,7 @@ const isDescriptor = stem =>
   NEUTRAL_WORDS.has(stem) ||
   QUALIFIER_WORDS.has(stem) ||
   EXCLUDED_CATEGORIES_BY_FORM.has(stem) ||
-  NUMBER_PATTERN.test(stem)
+  NON_WORD_PATTERN.test(stem)
 
 /** Returns whether `word` names a food and is not a descriptor. */
 export const isFoodWord = word => !isDescriptor(getStem(word))

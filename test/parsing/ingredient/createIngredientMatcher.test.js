@@ -238,8 +238,8 @@ describe('normalizeIngredientName', () => {
     expect(normalizeIngredientName('lychees', 'drained', 'can')).toBe('canned lychee')
   })
 
-  test('adds no form to a name without a food word', () => {
-    expect(normalizeIngredientName('???', 'frozen')).toBe('???')
+  test.each(['???', "'"])('adds no form to %j, which has no food word', name => {
+    expect(normalizeIngredientName(name, 'frozen')).toBe(name)
   })
 
   test('never returns a blank name for non-blank text', () => {
