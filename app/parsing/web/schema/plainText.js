@@ -1,6 +1,6 @@
 import { decodeHTML } from 'entities/decode'
 import { parseDocument } from 'htmlparser2'
-import { collapseWhitespace, getText } from './dom'
+import { collapseWhitespace, getText } from '../dom'
 
 const TAG_PATTERN = /<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>|<!--/i
 

@@ -1,8 +1,10 @@
 import { parseDocument } from 'htmlparser2'
 import { jsonrepair } from 'jsonrepair'
-import { findElements } from './dom'
+import { findElements } from '../dom'
 
-const isJsonLdScript = element => element.name === 'script' && /ld\+json/i.test(element.attribs.type ?? '')
+const holdsJsonLd = ({ attribs }) => /ld\+json/i.test(attribs.type ?? attribs.name ?? '')
+// Misconfigured frameworks write the JSON into an attribute of the script, or of a meta element.
+const getJsonText = ({ attribs, children }) => attribs.children ?? attribs.content ?? children[0]?.data ?? ''
 
 /** Returns the index after the first `marker` at or after `startIndex`, or the length of `html`. */
 function findEndIndex(html, marker, startIndex) {
@@ -42,5 +44,4 @@ function parseMalformedJson(text) {
 }
 
 /** Returns the value of each JSON-LD script below `root`; null for a script that is beyond repair. */
-export const readJsonLdScripts = root =>
-  findElements(root, isJsonLdScript).map(script => parseJson(script.children[0]?.data ?? ''))
+export const readJsonLdScripts = root => findElements(root, holdsJsonLd).map(getJsonText).map(parseJson)

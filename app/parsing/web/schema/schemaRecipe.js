@@ -1,9 +1,9 @@
-import { parseDuration } from '../facts/duration'
-import { parseNutrition } from '../facts/nutrition'
-import { parseServings } from '../facts/servings'
-import { suggestCategoryName } from './categories'
+import { parseDuration } from '../../facts/duration'
+import { parseNutrition } from '../../facts/nutrition'
+import { parseServings } from '../../facts/servings'
+import { suggestCategoryName } from '../categories'
 import { getPlainLines, getPlainText } from './plainText'
-import { isObject } from './schemaGraph'
+import { createSchemaGraph, isObject } from './schemaGraph'
 import { readStepLines } from './schemaSteps'
 
 // Each value is given to parseNutrition behind a label, so that it reads units and separators.
@@ -13,6 +13,7 @@ const NUTRIENTS = [
   { key: 'carbsG', propertyName: 'carbohydrateContent', label: 'carbs' },
   { key: 'fatG', propertyName: 'fatContent', label: 'fat' },
 ]
+const MAX_RECIPE_COUNT = 30
 const VALUE_KEYS = ['@value', 'maxValue', 'value', 'text', 'name']
 const IMAGE_KEYS = ['url', 'contentUrl', '@id']
 
@@ -26,8 +27,7 @@ function getStrings(graph, node, propertyName, keys = VALUE_KEYS) {
     .map(String)
 }
 
-/** Returns the fields of the schema.org `node`, with `ingredientLines` and `stepLines` as plain text. */
-export function readSchemaRecipe(node, graph) {
+function readRecipeNode(node, graph) {
   const getTexts = (propertyName, owner = node) => getStrings(graph, owner, propertyName).map(getPlainText)
   const parseFirst = (propertyName, parse) => getTexts(propertyName).map(parse).find(Boolean) ?? null
   const readLines = propertyName => getStrings(graph, node, propertyName).flatMap(getPlainLines)
@@ -42,7 +42,7 @@ export function readSchemaRecipe(node, graph) {
     title: getTexts('name')[0] || getTexts('headline')[0] || null,
     description: getTexts('description')[0] || null,
     categoryName: suggestCategoryName(getTexts('recipeCategory')),
-    servings: parseFirst('recipeYield', parseServings),
+    servings: parseFirst('recipeYield', parseServings) ?? parseFirst('yield', parseServings),
     prepMin: parseFirst('prepTime', parseDuration),
     cookMin: parseFirst('cookTime', parseDuration),
     totalMin: parseFirst('totalTime', parseDuration),
@@ -51,4 +51,20 @@ export function readSchemaRecipe(node, graph) {
     ingredientLines: ingredientLines.length > 0 ? ingredientLines : readLines('ingredients'),
     stepLines: readStepLines(node, graph),
   }
+}
+
+const countParts = recipe => Math.sign(recipe.ingredientLines.length) + Math.sign(recipe.stepLines.length)
+
+/**
+ * Returns the fields of the first of the most complete recipes in the schema.org `documents`, or null.
+ * `ingredientLines` and `stepLines` are plain text, and can be empty.
+ */
+export function readSchemaRecipe(documents) {
+  const graph = createSchemaGraph(documents)
+  const recipes = graph.recipeNodes.slice(0, MAX_RECIPE_COUNT).map(node => readRecipeNode(node, graph))
+  if (recipes.length === 0) return null
+
+  const recipe = recipes.reduce((best, other) => (countParts(other) > countParts(best) ? other : best))
+  const hasAdditionalRecipe = recipes.some(other => countParts(other) === 2 && other.title !== recipe.title)
+  return { ...recipe, hasAdditionalRecipe }
 }

@@ -1,4 +1,4 @@
-import { getText, walkTree } from './dom'
+import { getText, walkTree } from '../dom'
 
 // Both limits bound how often one text node is read, which keeps the time linear on deeply nested markup.
 const MAX_OPEN_PROPERTY_COUNT = 8

@@ -1,0 +1,55 @@
+import { getHeaderKind } from '../../text/headers'
+import { prependStepTitle } from '../stepLines'
+import { getPlainLines, getPlainText } from './plainText'
+import { hasType, isObject } from './schemaGraph'
+
+const MAX_SECTION_DEPTH = 5
+const CONTENT_PROPERTY_NAMES = ['itemListElement', 'text', 'item', 'description', 'name']
+const INLINE_NUMBER_PATTERN = /(?<=^|[\s.!。])(\d{1,3})[.)、](?!\d)/g
+
+/** Splits "1. Chop. 2. Fry." at the numbers that count up from 1. */
+function splitNumberedSteps(line) {
+  if (!line.startsWith('1')) return [line]
+
+  const startIndexes = []
+  for (const match of line.matchAll(INLINE_NUMBER_PATTERN)) {
+    if (Number(match[1]) === startIndexes.length + 1) startIndexes.push(match.index)
+  }
+  if (startIndexes[0] !== 0) return [line]
+  return startIndexes.map((startIndex, index) => line.slice(startIndex, startIndexes[index + 1]))
+}
+
+/** Returns one line per step of the schema.org `recipeNode`. */
+export function readStepLines(recipeNode, graph) {
+  // References can form a cycle, or name one node many times.
+  const visitedNodes = new Set()
+
+  function readNode(node, depth) {
+    if (visitedNodes.has(node) || depth > MAX_SECTION_DEPTH) return []
+    visitedNodes.add(node)
+    for (const propertyName of CONTENT_PROPERTY_NAMES) {
+      const lines = readProperty(node, propertyName, depth + 1)
+      if (lines.length > 0) return lines
+    }
+    return []
+  }
+
+  function readSection(section, depth) {
+    const lines = readProperty(section, 'itemListElement', depth + 1)
+    const title = typeof section.name === 'string' ? getPlainText(section.name) : ''
+    return getHeaderKind(title) === 'steps' ? lines : prependStepTitle(title, lines)
+  }
+
+  function readProperty(node, propertyName, depth) {
+    const values = graph.getValues(node, propertyName)
+    return values.flatMap(value => {
+      if (typeof value === 'string') return getPlainLines(value).flatMap(splitNumberedSteps)
+      if (!isObject(value)) return []
+      const isTitledSection =
+        depth === 0 && values.length > 1 && hasType(value, 'howtosection') && value.itemListElement
+      return isTitledSection ? readSection(value, depth) : readNode(value, depth)
+    })
+  }
+
+  return readProperty(recipeNode, 'recipeInstructions', 0)
+}
