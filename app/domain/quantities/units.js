@@ -90,7 +90,7 @@ export function getUnit(unitId) {
 
 /** Returns true when `unitId` measures a mass or a volume. */
 export function isMeasureUnit(unitId) {
-  return UNITS.has(unitId) && UNITS.get(unitId).dimension !== 'count'
+  return (UNITS.get(unitId)?.dimension ?? 'count') !== 'count'
 }
 
 /** Converts `quantity` between two known units of one dimension, without rounding. */

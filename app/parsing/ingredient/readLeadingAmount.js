@@ -19,29 +19,33 @@ import { assignRole, ROLES, skipWhile } from './tokenRoles'
 const EDIBLE_UNITS = new Set(['clove', 'stalk', 'fillet', 'leaf', 'wedge', 'ear'])
 // Without a number before them, these start a name: "leaf gelatine", "pot barley", "square noodles".
 const NAME_STARTING_UNITS = new Set(['leaf', 'container', 'cube', 'square', 'ball', 'bar', 'fillet', 'glass', 'stick'])
+const WORDS_BEFORE_UNIT = new Set([...SIZE_WORDS, ...UNIT_MODIFIERS, ...DEGREE_WORDS, ...PREPARATION_WORDS])
 
-const isUnitModifier = ({ word }) =>
-  SIZE_WORDS.has(word) || UNIT_MODIFIERS.has(word) || DEGREE_WORDS.has(word) || PREPARATION_WORDS.has(word)
+const isUnitModifier = token => WORDS_BEFORE_UNIT.has(token.word)
 
 function isPartOfName(tokens, unitIndex, match) {
   const nextWord = tokens[match.end]?.word ?? ','
   if (nextWord === ',') return EDIBLE_UNITS.has(match.unit)
   const { word } = tokens[unitIndex]
   if (word === 't' && nextWord === 'bone') return true
-  return !isMeasureUnit(match.unit) && !word.endsWith('s') && MEAT_CUT_WORDS.has(nextWord)
+  return MEAT_CUT_WORDS.has(nextWord) && !isMeasureUnit(match.unit) && !word.endsWith('s')
+}
+
+function readUnitBeforeName(tokens, index) {
+  const match = readUnit(tokens, index)
+  return match && !isPartOfName(tokens, index, match) ? match : null
 }
 
 /** Reads an optional size ("400g", "large") and an optional unit. Claims the size, but not the unit. */
 function readSizeAndUnit(tokens, start) {
   const sizeStart = skipWhile(tokens, start, isUnitModifier)
   const sizeEnd = skipSize(tokens, sizeStart)
-  assignRole(tokens, sizeStart, sizeEnd, ROLES.pieceSize)
+  if (sizeEnd === sizeStart)
+    return { unitMatch: readUnitBeforeName(tokens, sizeEnd), unitIndex: sizeEnd, endWithoutUnit: start }
 
-  const hasSize = sizeEnd > sizeStart
-  const unitIndex = hasSize ? skipWhile(tokens, sizeEnd, isUnitModifier) : sizeEnd
-  const match = readUnit(tokens, unitIndex)
-  const unitMatch = match && !isPartOfName(tokens, unitIndex, match) ? match : null
-  return { unitMatch, unitIndex, endWithoutUnit: hasSize ? sizeEnd : start }
+  assignRole(tokens, sizeStart, sizeEnd, ROLES.pieceSize)
+  const unitIndex = skipWhile(tokens, sizeEnd, isUnitModifier)
+  return { unitMatch: readUnitBeforeName(tokens, unitIndex), unitIndex, endWithoutUnit: sizeEnd }
 }
 
 /** Returns the index after an alternative count ("6 large or 8 medium", "2 or more"), or `start`. */
@@ -53,7 +57,10 @@ function skipAlternativeCount(tokens, start) {
 }
 
 function readCountedAmount(tokens, { quantity, quantityMax, end }) {
-  const { unitMatch, unitIndex, endWithoutUnit } = readSizeAndUnit(tokens, skipAlternativeCount(tokens, end))
+  const adjacentMatch = readUnitBeforeName(tokens, end)
+  const { unitMatch, unitIndex, endWithoutUnit } = adjacentMatch
+    ? { unitMatch: adjacentMatch, unitIndex: end, endWithoutUnit: end }
+    : readSizeAndUnit(tokens, skipAlternativeCount(tokens, end))
   if (!unitMatch) return { quantity, quantityMax, unit: null, end: endWithoutUnit }
 
   assignRole(tokens, unitIndex, unitMatch.end, ROLES.amount)

@@ -1,4 +1,4 @@
-import { isDash, isMultiplicationSign, readSimpleAmount } from '../../domain/quantities/text/readAmount'
+import { DASHES, readSimpleAmount } from '../../domain/quantities/text/readAmount'
 import { readUnit } from '../../domain/quantities/text/readUnit'
 import { isAttached } from '../../domain/quantities/text/tokenize'
 import { APPROXIMATION_WORDS, COMMENT_WORDS, PARTITIVE_WORDS } from '../../domain/quantities/text/vocabulary'
@@ -9,7 +9,10 @@ import { isConjunction, skipDescriptors } from './skipDescriptors'
 import { assignRole, ROLES, skipWhile } from './tokenRoles'
 
 const SEPARATORS = new Set([',', ';', ':', '*', '†', '!', '=', '+', '…', '—', '→'])
-const FILLER_WORDS = new Set([',', '.', ':', '-', '–', '—', '/', 'a', 'an', 'the'])
+const COMMENT_STARTERS = new Set([...SEPARATORS, ...COMMENT_WORDS, ...APPROXIMATION_WORDS])
+// These start a comment before a number, and otherwise continue the name: "tuna in oil".
+const JOINING_WORDS = new Set(['or', 'and', 'in', 'with', 'x', '×'])
+const FILLER_WORDS = new Set([',', '.', ':', '-', '–', '—', '/', 'a', 'an', 'the', 'of'])
 // "or" starts a comment before these, and otherwise joins two names: "chicken or vegetable stock".
 const ALTERNATIVE_COMMENT_WORDS = new Set('a about an any as enough less more other so to two use your'.split(' '))
 const WORDS_AFTER_PREPARATION = new Set(['and', 'or', '&', 'in', 'with', 'on', 'of', 'until', 'overnight', 'up'])
@@ -18,14 +21,14 @@ const MAX_ABBREVIATION_LENGTH = 3
 // A larger number at the end of a name is a grade: "Mehl Type 405".
 const MAX_TRAILING_COUNT = 24
 
+// A capital marks a proper name: "Van Houten cocoa".
+const isFiller = ({ text, word }) => FILLER_WORDS.has(word) || (PARTITIVE_WORDS.has(word) && text[0] === word[0])
+
 /** Claims the words that only join an amount to its name: "of", "de". Returns the next index. */
 function claimFiller(tokens, start) {
-  // A capital marks a proper name: "Van Houten cocoa".
-  const isFiller = ({ text, word }) =>
-    FILLER_WORDS.has(word) || word === 'of' || (PARTITIVE_WORDS.has(word) && text[0] === word[0])
-  const end = skipWhile(tokens, start, isFiller)
-  assignRole(tokens, start, end, ROLES.amount)
-  return end
+  let index = start
+  for (; index < tokens.length && isFiller(tokens[index]); index += 1) tokens[index].role = ROLES.amount
+  return index
 }
 
 /** Reads the container of a measured amount, "400g tin", or a second one, "2 cans or bottles". */
@@ -47,35 +50,30 @@ function findNameStart(tokens, { unit, end }) {
   const start = container ? claimFiller(tokens, container.end) : containerIndex
   if (PRESERVE_UNITS.has(container?.unit ?? unit) && PRESERVED_FORM_WORDS.has(tokens[start]?.word)) return start
 
-  const nameIndex = skipWhile(
-    tokens,
-    skipDescriptors(tokens, start),
-    token => isConjunction(token) || token.word === 'of',
-  )
+  const descriptorEnd = skipDescriptors(tokens, start)
+  if (descriptorEnd === start) return start
+  const nameIndex = skipWhile(tokens, descriptorEnd, token => isConjunction(token) || token.word === 'of')
   return nameIndex < tokens.length ? nameIndex : start
 }
 
-/** A number ends the name when it is an amount ("Flour 200 g", "Eggs x2"), but not in "type 00 flour". */
+/** A number ends the name when it is an amount ("Flour 200 g", "Eggs 2"), but not in "type 00 flour". */
 function startsAmount(tokens, index) {
-  if (isMultiplicationSign(tokens[index])) return tokens[index + 1]?.isNumeric === true
-  const amount = tokens[index].isNumeric && !isAttached(tokens, index) ? readSimpleAmount(tokens, index) : null
+  const amount = isAttached(tokens, index) ? null : readSimpleAmount(tokens, index)
   if (!amount) return false
-  return (
-    amount.unit !== null ||
-    (amount.end === tokens.length && amount.quantity > 0 && amount.quantity <= MAX_TRAILING_COUNT)
-  )
+  const isTrailingCount = amount.end === tokens.length && amount.quantity > 0 && amount.quantity <= MAX_TRAILING_COUNT
+  return amount.unit !== null || isTrailingCount
 }
 
 function startsComment(tokens, index) {
-  const { word } = tokens[index]
-  const nextToken = tokens[index + 1]
-  if (SEPARATORS.has(word) || COMMENT_WORDS.has(word) || APPROXIMATION_WORDS.has(word)) return true
-  if (isDash(tokens[index])) return !isAttached(tokens, index)
+  const { word, isNumeric } = tokens[index]
+  if (COMMENT_STARTERS.has(word)) return true
+  if (isNumeric) return startsAmount(tokens, index)
+  if (DASHES.has(word)) return !isAttached(tokens, index)
   if (word === '.') return !isAttached(tokens, index + 1) && tokens[index - 1].word.length > MAX_ABBREVIATION_LENGTH
-  if (word === 'or' || word === 'and' || word === 'in' || word === 'with') {
-    return !nextToken || nextToken.isNumeric || (word === 'or' && ALTERNATIVE_COMMENT_WORDS.has(nextToken.word))
-  }
-  return startsAmount(tokens, index)
+  if (!JOINING_WORDS.has(word)) return false
+
+  const nextToken = tokens[index + 1]
+  return !nextToken || nextToken.isNumeric || (word === 'or' && ALTERNATIVE_COMMENT_WORDS.has(nextToken.word))
 }
 
 /** A preparation ends the name when no further name follows it: "2 onions finely chopped". */

@@ -5,12 +5,14 @@ import {
   readDimensions,
   readSimpleAmount,
   skipRangeSeparator,
+  startsWithNumber,
 } from '../../domain/quantities/text/readAmount'
 import { convertQuantity, getUnit, isMeasureUnit } from '../../domain/quantities/units'
 import { assignRole, ROLES } from './tokenRoles'
 
 const EQUIVALENT_SEPARATORS = new Set(['/', '|', '=', 'or'])
 const ADJUSTMENT_WORDS = new Set(['plus', '+', 'and', '&', 'minus', 'less'])
+const LINK_WORDS = new Set([...EQUIVALENT_SEPARATORS, ...ADJUSTMENT_WORDS])
 
 /** Reads a mass, a volume or a length at `index`. Returns `{ end }` or null. */
 function readMeasurement(tokens, index) {
@@ -32,6 +34,7 @@ function skipEquivalents(tokens, start) {
 
 /** Returns the index after the size of a package or piece at `start` ("400g/14oz", "2-inch"), or `start`. */
 export function skipSize(tokens, start) {
+  if (!startsWithNumber(tokens[start])) return start
   const measurement = readMeasurement(tokens, start)
   return measurement ? skipEquivalents(tokens, measurement.end) : start
 }
@@ -53,8 +56,7 @@ function getRangeEnd(amount, nextAmount) {
 function readSecondAmount(tokens, amount, isFirst) {
   const start = amount.end
   const rangeIndex = skipRangeSeparator(tokens, start)
-  const hasLink = EQUIVALENT_SEPARATORS.has(tokens[start]?.word) || ADJUSTMENT_WORDS.has(tokens[start]?.word)
-  const index = hasLink ? start + 1 : rangeIndex
+  const index = LINK_WORDS.has(tokens[start]?.word) ? start + 1 : rangeIndex
   const nextAmount = index > start || tokens[index]?.isNumeric ? readSimpleAmount(tokens, index) : null
   if (!nextAmount?.unit) return null
 
@@ -62,7 +64,8 @@ function readSecondAmount(tokens, amount, isFirst) {
   const isAdded = isFirst && index === start && isRemainder(amount, nextAmount)
   const noteRole = isAdded ? ROLES.addedAmount : ROLES.secondAmount
   assignRole(tokens, start, nextAmount.end, quantityMax === null ? noteRole : ROLES.amount)
-  return { ...amount, quantityMax: quantityMax ?? amount.quantityMax, end: nextAmount.end }
+  const { quantity, unit } = amount
+  return { quantity, quantityMax: quantityMax ?? amount.quantityMax, unit, end: nextAmount.end }
 }
 
 /**

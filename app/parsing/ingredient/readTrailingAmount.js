@@ -1,4 +1,4 @@
-import { isDash, isMultiplicationSign, readDimensions, readSimpleAmount } from '../../domain/quantities/text/readAmount'
+import { DASHES, MULTIPLICATION_SIGNS, readDimensions, readSimpleAmount } from '../../domain/quantities/text/readAmount'
 import { readUnit } from '../../domain/quantities/text/readUnit'
 import { APPROXIMATION_WORDS } from '../../domain/quantities/text/vocabulary'
 import { readSecondAmounts } from './readSecondAmounts'
@@ -28,9 +28,10 @@ export function readUnitAfterName(tokens, nameEnd) {
 
 /** Claims the amount at `start`. A number without a unit must fill its clause, unlike the one in "Cocoa, 70% fat". */
 function readClauseAmount(tokens, start) {
-  const isIntroducer = token => INTRODUCERS.has(token.word) || isDash(token) || APPROXIMATION_WORDS.has(token.word)
+  const isIntroducer = token =>
+    INTRODUCERS.has(token.word) || DASHES.has(token.word) || APPROXIMATION_WORDS.has(token.word)
   const index = skipWhile(tokens, start, isIntroducer)
-  const amountIndex = isMultiplicationSign(tokens[index]) ? index + 1 : index
+  const amountIndex = MULTIPLICATION_SIGNS.has(tokens[index]?.word) ? index + 1 : index
   const amount = readDimensions(tokens, amountIndex) ? null : readSimpleAmount(tokens, amountIndex)
   if (!amount) return null
 

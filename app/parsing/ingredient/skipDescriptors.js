@@ -8,6 +8,7 @@ const MAX_DEGREE_WORD_COUNT = 4
 const CONJUNCTIONS = new Set(['and', 'or', '&', 'then', 'to', ',', '/'])
 // These complete a size: "medium size", "1-inch pieces".
 const SIZE_NOUNS = new Set(['size', 'sized', 'thick', 'long', 'wide', 'pieces', 'cubes', 'chunks', 'dice', 'slices'])
+const FIRST_WORDS = new Set([...SIZE_WORDS, ...DEGREE_WORDS, ...PREPARATION_WORDS, 'room'])
 
 export const isConjunction = token => CONJUNCTIONS.has(token.word)
 
@@ -45,6 +46,9 @@ function skipDescriptor(tokens, start) {
 
 /** Returns the index after the list of descriptors at `start` ("peeled, cored and thinly sliced"), or `start`. */
 export function skipDescriptors(tokens, start) {
+  const token = tokens[start]
+  if (!token || !(FIRST_WORDS.has(token.word) || token.isNumeric || token.word.includes('-'))) return start
+
   let end = start
   let index = start
   for (let next = skipDescriptor(tokens, index); next > index; next = skipDescriptor(tokens, index)) {

@@ -2,27 +2,26 @@ import { convertQuantity } from '../units'
 import { DOZEN, readNumber } from './readNumber'
 import { readUnit, skipPeriod } from './readUnit'
 import { isAttached } from './tokenize'
-import { RANGE_WORDS } from './vocabulary'
+import { NUMBER_WORD_VALUES, RANGE_WORDS } from './vocabulary'
 
-const DASHES = new Set(['-', '–', '—', '−', '‐', '‑', '~'])
-const MULTIPLICATION_SIGNS = new Set(['x', '×', '*', 'by'])
+export const DASHES = new Set(['-', '–', '—', '−', '‐', '‑', '~'])
+export const MULTIPLICATION_SIGNS = new Set(['x', '×', '*', 'by'])
 const LENGTH_UNIT_PATTERN = /^(?:inch|inches|in|cm|mm|centimet(?:er|re)s?|millimet(?:er|re)s?|["”″])(?:-|$)/
-const SPELLED_LENGTH_PATTERN = /^(?:quarter|half|one|two|three|four|six)-inch/
+const SPELLED_LENGTHS = new Set(['quarter', 'half', 'one', 'two', 'three', 'four', 'six'].map(word => `${word}-inch`))
 const MAX_DIMENSION_COUNT = 3
 const REMAINDER_UNITS = new Map([
   ['lb', 'oz'],
   ['pint', 'floz'],
 ])
 
-export const isDash = token => DASHES.has(token?.word)
-
-export const isMultiplicationSign = token => MULTIPLICATION_SIGNS.has(token?.word)
+export const startsWithNumber = token =>
+  token !== undefined && (token.isNumeric || NUMBER_WORD_VALUES.has(token.word) || SPELLED_LENGTHS.has(token.word))
 
 /** Returns the index after the range separator at `index` ("-", "to", "- to"), or `index` when there is none. */
 export function skipRangeSeparator(tokens, index) {
-  const wordIndex = isDash(tokens[index]) ? index + 1 : index
+  const wordIndex = DASHES.has(tokens[index]?.word) ? index + 1 : index
   if (!RANGE_WORDS.has(tokens[wordIndex]?.word)) return wordIndex
-  return isDash(tokens[wordIndex + 1]) ? wordIndex + 2 : wordIndex + 1
+  return DASHES.has(tokens[wordIndex + 1]?.word) ? wordIndex + 2 : wordIndex + 1
 }
 
 /** Reads a number or an ascending range at `index`. Returns `{ quantity, quantityMax, end }` or null. */
@@ -46,7 +45,8 @@ export function readSimpleAmount(tokens, index) {
   const range = readQuantity(tokens, index)
   if (!range) return null
 
-  const hasHyphen = isDash(tokens[range.end]) && (isAttached(tokens, range.end) || isAttached(tokens, range.end + 1))
+  const hasHyphen =
+    DASHES.has(tokens[range.end]?.word) && (isAttached(tokens, range.end) || isAttached(tokens, range.end + 1))
   const unitMatch = readUnit(tokens, hasHyphen ? range.end + 1 : range.end)
   return {
     quantity: range.quantity,
@@ -74,7 +74,7 @@ export function readAmount(tokens, index) {
 
 /** Reads the unit of a length at `start`, with the hyphen before it. Returns `{ end }` or null. */
 export function readLengthUnit(tokens, start) {
-  const index = isDash(tokens[start]) ? start + 1 : start
+  const index = DASHES.has(tokens[start]?.word) ? start + 1 : start
   return index < tokens.length && LENGTH_UNIT_PATTERN.test(tokens[index].word)
     ? { end: skipPeriod(tokens, index + 1) }
     : null
@@ -82,7 +82,7 @@ export function readLengthUnit(tokens, start) {
 
 /** Reads a length or an area at `index`: "2-inch", "5cm", "9 x 13 inch". Returns `{ end }` or null. */
 export function readDimensions(tokens, index) {
-  if (SPELLED_LENGTH_PATTERN.test(tokens[index]?.word ?? '')) return { end: index + 1 }
+  if (SPELLED_LENGTHS.has(tokens[index]?.word)) return { end: index + 1 }
 
   let end = index
   for (let dimensionCount = 0; dimensionCount < MAX_DIMENSION_COUNT; dimensionCount += 1) {
@@ -91,9 +91,9 @@ export function readDimensions(tokens, index) {
     const lengthUnit = readLengthUnit(tokens, range.end)
     if (lengthUnit) return lengthUnit
 
-    end = isDash(tokens[range.end]) ? range.end + 1 : range.end
-    if (!isMultiplicationSign(tokens[end])) return null
-    end += isDash(tokens[end + 1]) ? 2 : 1
+    end = DASHES.has(tokens[range.end]?.word) ? range.end + 1 : range.end
+    if (!MULTIPLICATION_SIGNS.has(tokens[end]?.word)) return null
+    end += DASHES.has(tokens[end + 1]?.word) ? 2 : 1
   }
   return null
 }

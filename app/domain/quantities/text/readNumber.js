@@ -12,6 +12,8 @@ const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}(?:([.,])\d{3})(?:\2\d{3})*)(?:(?!
 const SLASHES = new Set(['/', '⁄', '∕'])
 const MIXED_NUMBER_JOINERS = new Set(['and', '&', '+', '-', 'et', 'e', 'y'])
 const ARTICLES = new Set(['a', 'an'])
+const DOZEN_WORDS = new Set(['dozen', 'doz', 'douzaine', 'docena', 'dutzend', 'duzia'])
+const CONTINUATION_WORDS = new Set([...MIXED_NUMBER_JOINERS, ...ARTICLES, ...DOZEN_WORDS, 'of'])
 const FRACTION_NOUN_VALUES = new Map([
   ['thirds', 1 / 3],
   ['quarters', 1 / 4],
@@ -28,7 +30,7 @@ function isThousandsSeparator(digits, unitId) {
 function parseDigits(tokens, index) {
   const digits = tokens[index].word
   if (digits.length > MAX_NUMBER_LENGTH) return NaN
-  if (isInteger(tokens[index])) return Number(digits)
+  if (digits.length === 1 || isInteger(tokens[index])) return Number(digits)
 
   const isAmbiguous = AMBIGUOUS_SEPARATOR_PATTERN.test(digits)
   const isDecimal = isAmbiguous && !isThousandsSeparator(digits, readUnit(tokens, index + 1)?.unit)
@@ -84,10 +86,11 @@ function skipArticle(tokens, index) {
 /** Reads a number in digits or words at `index`. Returns `{ value, end }`, where `end` is the next index, or null. */
 export function readNumber(tokens, index) {
   const simpleNumber = readSimpleNumber(tokens, index)
-  if (!simpleNumber) return null
+  const nextToken = simpleNumber && tokens[simpleNumber.end]
+  if (!nextToken || !(nextToken.isNumeric || CONTINUATION_WORDS.has(nextToken.word))) return simpleNumber
 
   const number = addFraction(tokens, index, simpleNumber)
   const end = number.value < 1 && number.isFraction ? skipArticle(tokens, number.end) : number.end
-  const isDozen = NUMBER_WORD_VALUES.get(tokens[end]?.word) === DOZEN && tokens[end].word !== 'twelve'
+  const isDozen = DOZEN_WORDS.has(tokens[end]?.word)
   return isDozen ? { value: number.value * DOZEN, end: end + 1, isDozen } : { value: number.value, end, isDozen }
 }

@@ -17,17 +17,17 @@ export function skipPeriod(tokens, index) {
 /** Reads the longest unit spelling at `index`. Returns `{ unit, end }`, where `end` is the next index, or null. */
 export function readUnit(tokens, index) {
   if (index >= tokens.length) return null
-  // The only spelling whose case matters.
-  if (tokens[index].text === 'T') return { unit: 'tbsp', end: skipPeriod(tokens, index + 1) }
 
   let longestMatch = null
-  let spelling = tokens[index].word
-  let end = skipPeriod(tokens, index + 1)
+  // "T" is the only spelling whose case matters.
+  let spelling = tokens[index].text === 'T' ? 'tbsp' : tokens[index].word
+  let end = index + 1
   for (;;) {
     const unit = UNIT_IDS_BY_SPELLING.get(spelling)
+    end = skipPeriod(tokens, end)
     if (unit) longestMatch = { unit, end }
     if (end >= tokens.length || !SPELLING_PREFIXES.has(spelling)) return longestMatch
     spelling += ` ${tokens[end].word}`
-    end = skipPeriod(tokens, end + 1)
+    end += 1
   }
 }
