@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native'
+import { useState } from 'react'
 import { PaperProvider } from 'react-native-paper'
 
 import { useStore } from '../context/StoreContext'
@@ -8,11 +9,18 @@ import { IncomingShareHandler } from './IncomingShareHandler'
 import { StackNavigator } from './StackNavigator'
 import { TimerOverlay } from './TimerOverlay'
 
+function getInitialState({ settings }) {
+  const { interruptedEditor } = settings.values
+  return interruptedEditor ? { routes: [{ name: 'Tabs' }, { name: 'Editor', params: interruptedEditor }] } : undefined
+}
+
 export function AppNavigation() {
   const theme = useTheme()
-  useCalendarRefresh(useStore().calendar)
+  const store = useStore()
+  const [initialState] = useState(() => getInitialState(store))
+  useCalendarRefresh(store.calendar)
   return (
-    <NavigationContainer theme={theme.navigation} documentTitle={{ enabled: false }}>
+    <NavigationContainer initialState={initialState} theme={theme.navigation} documentTitle={{ enabled: false }}>
       <PaperProvider theme={theme.paper}>
         <StackNavigator />
         <TimerOverlay />

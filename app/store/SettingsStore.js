@@ -14,6 +14,7 @@ export class SettingsStore {
       hemisphere: getHemisphere(services.device.regionCode),
       appearance: 'system',
       shoppingCategoryOrder: SHOPPING_CATEGORIES,
+      interruptedEditor: null,
     }
     makeObservable(this, { values: observableShallow })
   }
