@@ -1,26 +1,29 @@
 import { removeFloatingPointError, roundQuantity } from './roundQuantity'
 import { convertQuantity, getUnit } from './units'
 
+// Recipes write 450 g for 1 lb and 235 ml for 1 cup.
+const ALMOST_ONE = 0.97
+
 // Largest first. An amount takes the first unit of which it has at least `minQuantity`.
 const TARGET_UNITS = {
   metric: {
     mass: [
-      { unitId: 'kg', minQuantity: 0.995 },
+      { unitId: 'kg', minQuantity: 1 },
       { unitId: 'g', minQuantity: 0 },
     ],
     volume: [
-      { unitId: 'l', minQuantity: 0.995 },
+      { unitId: 'l', minQuantity: 1 },
       { unitId: 'ml', minQuantity: 0 },
     ],
   },
   imperial: {
     mass: [
-      { unitId: 'lb', minQuantity: 0.97 },
+      { unitId: 'lb', minQuantity: ALMOST_ONE },
       { unitId: 'oz', minQuantity: 0 },
     ],
     volume: [
       { unitId: 'cup', minQuantity: 0.24 },
-      { unitId: 'tbsp', minQuantity: 0.97 },
+      { unitId: 'tbsp', minQuantity: ALMOST_ONE },
       { unitId: 'tsp', minQuantity: 0 },
     ],
   },
@@ -29,7 +32,8 @@ const TARGET_UNITS = {
 /** An exact result, such as the 125 g of one cup of flour, is not rounded. */
 function roundConvertedQuantity(quantity, unitId) {
   const exactQuantity = removeFloatingPointError(quantity)
-  return Number.isInteger(exactQuantity) ? exactQuantity : roundQuantity(quantity, unitId)
+  if (Number.isInteger(exactQuantity)) return exactQuantity
+  return quantity >= ALMOST_ONE && quantity < 1 ? 1 : roundQuantity(quantity, unitId)
 }
 
 /**

@@ -33,7 +33,7 @@ function claimAmountAndName(text, tokens) {
  * note is everything that is neither the first amount nor the name. Takes linear time and does not throw.
  */
 export function parseIngredientLine(line) {
-  const text = cleanLine(line)
+  const text = cleanLine(line ?? '')
   const tokens = tokenize(text)
   const { quantity, quantityMax, unit } = claimAmountAndName(text, tokens)
   const { name, note } = buildNameAndNote(text, tokens, unit)
