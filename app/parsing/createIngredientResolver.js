@@ -8,11 +8,11 @@ import { normalizeIngredientName } from './ingredient/ingredientName'
 export function createIngredientResolver({ matchIngredient, createId }) {
   const createdIngredientsByName = new Map()
 
-  function resolveIngredient(writtenName, note) {
-    const knownIngredient = matchIngredient(writtenName, note)
+  function resolveIngredient({ name: writtenName, note, unit }) {
+    const knownIngredient = matchIngredient(writtenName, note, unit)
     if (knownIngredient) return knownIngredient
 
-    const name = normalizeIngredientName(writtenName)
+    const name = normalizeIngredientName(writtenName, note, unit)
     if (!createdIngredientsByName.has(name)) {
       const trimmedName = writtenName.trim()
       createdIngredientsByName.set(name, {

@@ -139,7 +139,7 @@ export class RecipeStore {
     const assignId = entity => ({ ...entity, id: entity.id ?? createId() })
     const linkIngredient = row => ({
       ...row,
-      ingredientId: row.ingredientId ?? resolver.resolveIngredient(row.name, row.note).id,
+      ingredientId: row.ingredientId ?? resolver.resolveIngredient(row).id,
     })
     return {
       ...assignId(recipe),

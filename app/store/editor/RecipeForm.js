@@ -100,7 +100,7 @@ export class RecipeForm {
     this.errors.delete('ingredients')
     if (LINE_BREAK_PATTERN.test(changes.name ?? '')) return this.#pasteIngredients(item, changes.name)
 
-    const isRenamed = 'name' in changes || 'note' in changes
+    const isRenamed = ['name', 'note', 'unit'].some(inputName => inputName in changes)
     this.ingredients.update(item, isRenamed ? { ...changes, ingredientId: null } : changes)
     if ('name' in changes || 'quantity' in changes) this.#typedRowIds.add(item.id)
   }
