@@ -35,6 +35,10 @@ body {
   scrollbar-width: none;
 }
 
+textarea {
+  field-sizing: content;
+}
+
 input,
 textarea {
   outline: none;
