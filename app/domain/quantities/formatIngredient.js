@@ -3,7 +3,7 @@ import { inflectName } from './inflectName'
 import { findEquivalentAmount, removeNoteAmount, scaleNote } from './noteAmounts'
 import { scaleAmount } from './scaleAmount'
 
-/** When the note already states the amount in the converted unit ("200g/7oz"), that figure replaces the computed one. */
+/** When the note states the amount in the converted unit ("200g/7oz"), that figure replaces the computed one. */
 function getDisplayedAmountAndNote(row, scale, conversionOptions) {
   const note = row.note ?? ''
   const amount = scaleAmount(row, scale, conversionOptions)

@@ -3,7 +3,7 @@ import { formatAmount } from './formatAmount'
 import { inflectName } from './inflectName'
 import { scaleAmount } from './scaleAmount'
 
-/** Returns `note` with each second amount ("plus 2 tbsp", "about 2 cups") multiplied by `scale`. Sizes are unchanged. */
+/** Returns `note` with each second amount ("plus 2 tbsp", "about 2 cups") times `scale`. Sizes are unchanged. */
 export function scaleNote(note, rowUnitId, scale) {
   if (scale === 1) return note
 

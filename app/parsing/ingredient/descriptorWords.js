@@ -23,13 +23,12 @@ export const DEGREE_WORDS = createWordSet(`
   coarse coarsely diagonally extra fine finely firmly freshly gently lightly loosely rough roughly slightly thick
   thickly thin thinly tightly very well`)
 
-/** Adjectives that a comma can follow without ending the name: "skinless, boneless chicken". */
+/** Adjectives that a comma can follow without ending the name: "skinless, boneless chicken", "bone in, skin on". */
 export const LISTED_ADJECTIVES = createWordSet(`
-  active all-purpose black bone-in boneless bubbly canned cold cooked creamy crisp dark dried dry fat-free firm flaky free-range
-  fresh frozen full-fat good good-quality hot lean low-fat low-sodium mild natural organic plain raw red
-  reduced-fat reduced-sodium ripe roasted salted seedless skin-on skinless smooth soft strong sweet tart tender thick
-  thin unbleached uncooked unpeeled unsalted unsweetened unwaxed warm white whole young
-  bone in skin on`)
+  active all-purpose black bone bone-in boneless bubbly canned cold cooked creamy crisp dark dried dry fat-free firm
+  flaky free-range fresh frozen full-fat good good-quality hot in lean low-fat low-sodium mild natural on organic
+  plain raw red reduced-fat reduced-sodium ripe roasted salted seedless skin skin-on skinless smooth soft strong
+  sweet tart tender thick thin unbleached uncooked unpeeled unsalted unsweetened unwaxed warm white whole young`)
 
 /** A size or preparation word that starts the name of a product, which is bought and matched as such. */
 export const PRODUCT_PHRASES = new Set(

@@ -88,8 +88,9 @@ export const ENGLISH = {
   partitiveWords: 'of',
   approximationWords: 'about, approx, approximately, around, roughly, nearly, almost',
   perItemWords: 'each, apiece',
-  sizeWords: `small, medium, large, big, little, tiny, huge, giant, smaller, larger, jumbo, lg, lge, md, med, sm, extra-large, medium-large,
-    medium-small, medium-size, medium-sized, large-sized, small-sized, good-size, good-sized, bite-size, bite-sized,
-    thumb-size, thumb-sized, heaped, heaping, level, rounded, scant, generous`,
-  commentWords: `for, to, plus, such, as, if, at, from, like, preferably, ideally, optional, depending, see, into, that, which, when, per, each, only`,
+  sizeWords: `small, medium, large, big, little, tiny, huge, giant, smaller, larger, jumbo, lg, lge, md, med, sm,
+    extra-large, medium-large, medium-small, medium-size, medium-sized, large-sized, small-sized, good-size,
+    good-sized, bite-size, bite-sized, thumb-size, thumb-sized, heaped, heaping, level, rounded, scant, generous`,
+  commentWords: `for, to, plus, such, as, if, at, from, like, preferably, ideally, optional, depending, see, into,
+    that, which, when, per, each, only`,
 }
