@@ -1,59 +1,36 @@
-import { CONNECTIVES, countWords, FACT_LABEL_WORDS, NUTRIENT_WORDS, splitWords, TIME_UNITS } from '../text/vocabulary'
+import { isFactLabel, isFactValue } from '../text/factLabels'
+import { CONNECTIVES, countWords, NUTRIENT_WORDS, splitWords } from '../text/vocabulary'
 import { getOverlap, getWidth } from './geometry/boxes'
 import { findBoxBeside, findBoxesAbove, findBoxesBelow } from './geometry/neighbors'
 
-const MAX_LABEL_WORD_COUNT = 4
-const MAX_VALUE_WORD_COUNT = 4
 const MAX_VALUE_GAP_EM = 35
-const QUALIFIER_WORDS = new Set(['total', 'dont', 'of', 'which', 'g', 'kj', 'mg', 'per', 'serving'])
-// These are also ingredients, so they are labels only beside other nutrients.
+const MAX_NUTRIENT_DISTANCE_EM = 4
+// These are also ingredients, so they are labels only near other nutrients.
 const AMBIGUOUS_LABEL_PATTERN = /^(?:salt|sugars?|sel|sucres?|sal|sale|salz|zucker|zout|suikers?)\b/i
+const YIELD_LABEL_PATTERN = /^(?:serv|yield|makes)/i
+const YIELD_VALUE_PATTERN = /^\d+ \p{L}+$/u
+
 const LABEL_CELL_PATTERN = /(?:(?:total|saturated|sat\.?) (?=fat|carb))?\p{L}+(?: time)?(?: ?\(\p{L}+\))?/giu
 const VALUE_CELL_PATTERN = /\d[\d.,]*(?: ?\p{L}+)?/gu
-const ROW_OF_VALUES_PATTERN = /^\d[\d.,]*(?: ?\p{L}{1,7})?(?: \d[\d.,]*(?: ?\p{L}{1,7})?){1,9}$/u
-const VALUE_UNITS = new Set(['g', 'mg', 'kj', 'kcal', 'cal', 'to', 'people', 's'])
+// "1 hr 10 mins" and "2151 kJ / 514 kcal" are one value each.
+const COMPOUND_VALUE_PATTERN = /\d ?(?:h|hrs?|hours?|kj|to)\b|[/-]/i
 
-function isLabel(box, maxWordCount = MAX_LABEL_WORD_COUNT) {
-  const words = splitWords(box.text).filter(word => !QUALIFIER_WORDS.has(word) || word === 'total')
-  if (/\d/.test(box.text) || words.length === 0 || words.length > maxWordCount) return false
-  return words.every(word => FACT_LABEL_WORDS.has(word) || NUTRIENT_WORDS.has(word))
+function findCellTexts(box, boxes) {
+  if (isFactValue(box.text) && !COMPOUND_VALUE_PATTERN.test(box.text)) {
+    const isBelowLabel = findBoxesAbove(boxes, box).some(other => isFactLabel(other.text))
+    return isBelowLabel ? box.text.match(VALUE_CELL_PATTERN) : []
+  }
+  const isRowOfLabels = isFactLabel(box.text) && countWords(splitWords(box.text), CONNECTIVES) === 0
+  return isRowOfLabels && findBoxesBelow(boxes, box).some(other => isFactValue(other.text))
+    ? box.text.match(LABEL_CELL_PATTERN)
+    : []
 }
-
-function isValue(box, label, isBeside) {
-  if (!box || !/^[<~]?\d/.test(box.text)) return false
-  const words = splitWords(box.text)
-  const isValueWord = word => VALUE_UNITS.has(word) || TIME_UNITS.has(word) || FACT_LABEL_WORDS.has(word)
-  const isYield = isBeside && words.length === 1 && /^(?:serv|yield|makes)/i.test(label.text)
-  const isNear = -getOverlap(box, label) < MAX_VALUE_GAP_EM * label.em
-  return isNear && words.length <= MAX_VALUE_WORD_COUNT && (isYield || words.every(isValueWord))
-}
-
-function findValue(boxes, label, usedBoxes) {
-  const rightBox = findBoxBeside(boxes, label, 1)
-  if (isValue(rightBox, label, true) && !usedBoxes.has(rightBox)) return rightBox
-  const candidates = [...findBoxesBelow(boxes, label), ...findBoxesAbove(boxes, label)]
-  return candidates.find(box => isValue(box, label, false) && !usedBoxes.has(box))
-}
-
-function joinPair(label, value) {
-  const name = label.text.replace(/\s*\(.*|:$/, '').replace(/(?<=\S) totale?s?$/i, '')
-  const [, kilocalories] = /kj ?\/ ?kcal/i.test(label.text) ? value.text.split('/') : []
-  return `${name}: ${kilocalories ?? value.text}`
-}
-
-const isRowOfLabels = box =>
-  isLabel(box, Infinity) &&
-  !splitWords(box.text).some(word => CONNECTIVES.has(word)) &&
-  (box.text.match(LABEL_CELL_PATTERN) ?? []).length > 1
 
 /** Recognition can return the labels or the values of a table's row as one line. Returns a box for each cell. */
 function splitTableRow(box, boxes) {
-  const isRowOfValues =
-    ROW_OF_VALUES_PATTERN.test(box.text) && findBoxesAbove(boxes, box).some(other => isLabel(other, Infinity))
-  if (!isRowOfValues && !(isRowOfLabels(box) && findBoxesBelow(boxes, box).some(other => /^\d/.test(other.text))))
-    return box
+  const texts = findCellTexts(box, boxes)
+  if (texts.length <= 1) return [box]
 
-  const texts = box.text.match(isRowOfValues ? VALUE_CELL_PATTERN : LABEL_CELL_PATTERN)
   const cellWidth = getWidth(box) / texts.length
   return texts.map((text, index) => ({
     ...box,
@@ -64,17 +41,32 @@ function splitTableRow(box, boxes) {
 }
 
 function findLabels(boxes) {
-  const labels = boxes.filter(box => isLabel(box))
-  const isNutrient = box =>
-    countWords(splitWords(box.text), NUTRIENT_WORDS) > 0 && !AMBIGUOUS_LABEL_PATTERN.test(box.text)
-  const nutrients = labels.filter(isNutrient)
-  const isNearNutrient = box => nutrients.some(nutrient => Math.abs(nutrient.y - box.y) < 4 * box.em)
-  return labels.filter(box => !AMBIGUOUS_LABEL_PATTERN.test(box.text) || isNearNutrient(box))
+  const labels = boxes.filter(box => isFactLabel(box.text))
+  const isAmbiguous = box => AMBIGUOUS_LABEL_PATTERN.test(box.text)
+  const nutrients = labels.filter(box => countWords(splitWords(box.text), NUTRIENT_WORDS) > 0 && !isAmbiguous(box))
+  const isNearNutrient = box =>
+    nutrients.some(nutrient => Math.abs(nutrient.y - box.y) < MAX_NUTRIENT_DISTANCE_EM * box.em)
+  return labels.filter(box => !isAmbiguous(box) || isNearNutrient(box))
+}
+
+function findValue(boxes, label, usedBoxes) {
+  const rightBox = findBoxBeside(boxes, label, 1)
+  const isNear = rightBox && -getOverlap(rightBox, label) < MAX_VALUE_GAP_EM * label.em
+  if (isNear && YIELD_LABEL_PATTERN.test(label.text) && YIELD_VALUE_PATTERN.test(rightBox.text)) return rightBox
+
+  const candidates = [...(isNear ? [rightBox] : []), ...findBoxesBelow(boxes, label), ...findBoxesAbove(boxes, label)]
+  return candidates.find(box => isFactValue(box.text) && !usedBoxes.has(box))
+}
+
+function joinPair(label, value) {
+  const name = label.text.replace(/\s*\(.*|:$/, '').replace(/(?<=\S) totale?s?$/i, '')
+  const [, kilocalories] = /kj ?\/ ?kcal/i.test(label.text) ? value.text.split('/') : []
+  return `${name}: ${kilocalories ?? value.text}`
 }
 
 /** Joins each label of a time, servings or nutrition table to the value beside, below or above it. */
-export function joinFactTables(unsplitBoxes) {
-  const boxes = unsplitBoxes.flatMap(box => splitTableRow(box, unsplitBoxes))
+export function joinFactTables(lineBoxes) {
+  const boxes = lineBoxes.flatMap(box => splitTableRow(box, lineBoxes))
   const textsByLabel = new Map()
   const usedBoxes = new Set()
   for (const label of findLabels(boxes)) {
@@ -83,7 +75,5 @@ export function joinFactTables(unsplitBoxes) {
     usedBoxes.add(value)
     textsByLabel.set(label, joinPair(label, value))
   }
-  return boxes
-    .filter(box => !usedBoxes.has(box))
-    .map(box => (textsByLabel.has(box) ? { ...box, text: textsByLabel.get(box) } : box))
+  return boxes.filter(box => !usedBoxes.has(box)).map(box => ({ ...box, text: textsByLabel.get(box) ?? box.text }))
 }

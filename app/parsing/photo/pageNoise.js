@@ -1,5 +1,5 @@
 import { parseUnit } from '../ingredient/parseUnit'
-import { FACT_LABEL_WORDS, isFoodWord, splitWords, TIME_UNITS, VERBS } from '../text/vocabulary'
+import { FACT_LABEL_WORDS, isFoodWord, NUTRIENT_WORDS, splitWords, TIME_UNITS, VERBS } from '../text/vocabulary'
 
 const MAX_EDGE_OFFSET_EM = 1.5
 const MAX_RUNNING_HEAD_WORD_COUNT = 6
@@ -24,7 +24,8 @@ function isRunningHead(text) {
   if (!PAGE_NUMBER_PATTERN.test(text) || !firstWord || words.length > MAX_RUNNING_HEAD_WORD_COUNT) return false
 
   const startsRecipeLine =
-    [VERBS, FACT_LABEL_WORDS, TIME_UNITS].some(wordSet => wordSet.has(firstWord)) || parseUnit(firstWord)
+    [VERBS, FACT_LABEL_WORDS, NUTRIENT_WORDS, TIME_UNITS].some(wordSet => wordSet.has(firstWord)) ||
+    parseUnit(firstWord)
   return !startsRecipeLine && firstWord !== 'step' && !words.some(isFoodWord)
 }
 

@@ -4,8 +4,9 @@ import { joinWrappedText } from '../text/sequences'
 import { CONNECTIVES, isFoodWord, splitWords, VERBS } from '../text/vocabulary'
 import { findBoxesInRange, getOverlap, sortTopDown } from './geometry/boxes'
 import { findBoxBeside } from './geometry/neighbors'
+import { repairCharacters } from './repairCharacters'
 
-const MAX_CELL_LENGTH = 14
+const MAX_CELL_LENGTH = 20
 const MAX_CELL_PITCH_EM = 12
 const MAX_COLUMN_GAP_EM = 0.3
 const MAX_NAME_GAP_EM = 35
@@ -15,7 +16,6 @@ const MIN_CELL_COUNT = 2
 // The cell of a name that wraps lies between its two lines.
 const MAX_ROW_OFFSET_EM = 0.9
 const MIN_WRAPPED_OFFSET_EM = 0.3
-const PRICE_PATTERN = /^\d+[.,]\d\d$/
 const PERSON_COUNT_PATTERN = /^(\d{1,2}) ?p$/i
 const UNIT_SUFFIX_PATTERN = /\s*\((\p{L}+)(?:\)|\s+([^()]*)\))/u
 // Meal kits mark a name with footnote signs and allergen numbers.
@@ -24,10 +24,12 @@ const FOOTNOTE_PATTERN = /\*|(?<!\([^)]*) \d{1,2}\)/g
 const isUnit = text => text === 'cm' || parseUnit(text) !== null
 
 function isCell(box) {
-  if (box.text.length > MAX_CELL_LENGTH || PRICE_PATTERN.test(box.text) || /^\d+[.)]$/.test(box.text)) return false
-  const words = splitWords(box.text).filter(word => word !== 'x' && word !== 'p' && !CONNECTIVES.has(word))
-  if (!/^[\p{N}%]/u.test(box.text)) return words.length === 1 && /^\p{Ll}+$/u.test(box.text) && isUnit(box.text)
-  return words.length === 0 || (words.length <= 2 && isUnit(words.join(' ')))
+  if (box.text.length > MAX_CELL_LENGTH || /^\d+[.)]$/.test(box.text)) return false
+
+  const text = repairCharacters(box.text)
+  const words = splitWords(text).filter(word => word !== 'x' && word !== 'p' && !CONNECTIVES.has(word))
+  if (!/^[\p{N}%]/u.test(text)) return /^\p{Ll}+$/u.test(text) && isUnit(text)
+  return words.length === 0 || (words.length <= 2 && isUnit(words.at(-1)) && !isFoodWord(words[0]))
 }
 
 function groupIntoColumns(cells) {

@@ -45,6 +45,7 @@ export function readPageLines(page, pageIndex) {
     ...line,
     text: repairCharacters(line.text),
     sourceText: repairBullet(line.text),
+    amountCell: line.amountCell && repairCharacters(line.amountCell),
     breakBefore: index === 0 ? 'column' : line.breakBefore,
     pageIndex,
   }))

@@ -18,7 +18,8 @@ const UNIT_REPAIRS = [
 
 const DIGIT_REPAIRS = [
   [/(?<=^\d{1,2}),(?= \p{Lu}\p{Ll})/u, '.'],
-  [/(?<=^(?:[•·*+-] ?)?)[lI|!](?=\/\d|\d|[¼-¾]| \d\/|(?:tsp|tbsp|cup|kg|lb)\b)/, '1'],
+  [/(?<=^(?:[•·*+-] ?)?)(?:[lI|!](?=\/\d|\d|[¼-¾]| \d\/)|[lIL|!](?=(?:tsp|tbsp|cup|kg|lb)\b))/, '1'],
+  [/^[YV][ae]?(?=(?:tsp|tbsp|cup)\b)/, '% '],
   [
     /(?<=^(?:[•·*+-] ?)?)(?:l ?(?=\p{Lu}\p{Ll})|l (?=\p{L})|[IL|!] (?=(?:cup|tsp|tbsp|teaspoon|tablespoon|kg|lb|can|clove|small|medium|large)\b))/u,
     '1 ',
@@ -26,8 +27,6 @@ const DIGIT_REPAIRS = [
   [/(?<![\p{L}\d])(?:1?%|[¥VY])([2348])(?= \p{L})/gu, '1/$1'],
   [/(?<=\b\d{1,3})[oO]{1,2}(?=\d|[ °]|$|(?:g|ml|min|mins)\b)/g, letters => '0'.repeat(letters.length)],
   [/(?<=\b(?:serves|makes|feeds|prep|cook|total|time|in):? ?)[lI](?=\d| ?(?:h|hr|hour)\b)/gi, '1'],
-  // In "Fat 7g" the unit is often read as a 9.
-  [/(?<=^(?:fat|carbs|carbohydrates?|protein):? \d{1,2}) 9$/gi, 'g'],
 ]
 
 const WORD_REPAIRS = [

@@ -9,6 +9,7 @@ const MAX_SUBHEADING_WORD_COUNT = 5
 const MIN_MARKED_RATIO = 0.4
 // The longest line of a list of short lines is not full.
 const MIN_WRAPPED_LENGTH = 16
+const AMOUNT_LEAD_IN_PATTERN = /(?:\b(?:or|about|plus|and|of|into|to)|[(/-])$/i
 const TRAILING_AMOUNT_PATTERN = /\b(?:or|about|plus) [\d/]+(?: \([^()]*\))?$/
 
 const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0
@@ -52,6 +53,8 @@ const WRAP_EVIDENCE = [
   [1.5, (line, row) => row[0].startsWithAmount && !row.some(rowLine => rowLine.hasFood)],
   [1.5, (line, row, list) => list.isBulleted && row[0].hasBullet],
   [-3, line => line.startsWithAmount],
+  [-2, (line, row) => line.startsWithAmount && line.hasFood && !AMOUNT_LEAD_IN_PATTERN.test(row.at(-1).text)],
+  [-2, (line, row) => line.isOpenEnded && isComplete(row) && !isIndented(line, row)],
   [-3, line => line.startsWithUnit && line.hasFood && !line.startsWithAmount],
   [-1.5, (line, row) => STAPLES.has(line.words[0]) && line.hasFood && isComplete(row)],
   [1, (line, row) => line.followsFullLine && !isComplete(row)],

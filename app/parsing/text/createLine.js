@@ -1,7 +1,7 @@
 import { parseUnit } from '../ingredient/parseUnit'
 import { getHeaderKind, parseSectionTitle } from './headers'
 import { removeBullet, splitStepNumber } from './listMarkers'
-import { CONNECTIVES, isFoodWord, LEAD_INS, splitWords, TIME_UNITS, VERBS } from './vocabulary'
+import { CONNECTIVES, FINAL_VERBS, isFoodWord, LEAD_INS, splitWords, TIME_UNITS, VERBS } from './vocabulary'
 
 const MAX_LEADING_WORD_COUNT = 2
 const AMOUNT_START_PATTERN = /^[~(]?\p{N}/u
@@ -79,7 +79,8 @@ export function createLine(sourceLine, hasMixedCase) {
     startsUppercase: hasMixedCase && /^\p{Lu}/u.test(text),
     isAllCapitals: hasMixedCase && words.length > 0 && text === text.toUpperCase(),
     startsWithInstruction,
-    hasLaterInstruction: laterSentences.some(sentence => isInstruction(splitWords(sentence))),
+    hasLaterInstruction:
+      FINAL_VERBS.has(words.at(-1)) || laterSentences.some(sentence => isInstruction(splitWords(sentence))),
     hasFood: words.some(isFoodWord),
     endsSentence: SENTENCE_END_PATTERN.test(text),
     isOpenEnded: /[,&(/-]$/.test(text) || (/ \p{L}{1,5}$/u.test(text) && CONNECTIVES.has(words.at(-1))),

@@ -65,9 +65,8 @@ export function isNutritionLine(line, followsNutrition) {
   return ratio === 1 && !line.startsWithAmount
 }
 
-/** Returns the servings, times and `nutrition` that `lines` state. */
-export function readFacts(lines) {
-  const texts = lines.map(line => line.text)
+/** Returns the servings, times and `nutrition` that the lines `texts` state. */
+export function readFacts(texts) {
   const { remainingText, ...facts } = parseRecipeFacts(texts.join(' | '))
   // A label can end one line and its amount start the next.
   const nutritionText = texts.map(text => (text.endsWith(':') ? `${text} ` : `${text} | `)).join('')

@@ -22,7 +22,7 @@ export function findDescription(lines, titleLines) {
   const endIndex = laterLines.find(line => line.role === 'ingredient' || line.role === 'step')?.index ?? Infinity
   const introductionLines = laterLines.filter(
     line =>
-      line.index < endIndex &&
+      (line.index < endIndex || line.isIntroduction) &&
       line.role === 'other' &&
       !line.factCertainty &&
       line.pageIndex === laterLines[0].pageIndex,

@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../../domain/limits'
+import { findServings } from '../facts/servings'
 import { startsBlock } from './createLine'
 import { sumEvidence } from './evidence'
 import { joinWrappedText, splitIntoRuns } from './sequences'
@@ -10,6 +11,8 @@ const MAX_TITLE_WORD_COUNT = 14
 const MIN_LETTER_RATIO = 0.7
 const MIN_MEAN_WORD_LENGTH = 3.2
 const MIN_TITLE_SCORE = -1
+
+const EDGE_PUNCTUATION_PATTERN = /^[-—–=\s]+|[-—–=|·(,.\s]+$/g
 
 const countLetters = words => words.reduce((count, word) => count + word.length, 0)
 
@@ -38,7 +41,14 @@ function continuesTitle(line, previousLine) {
   return isAdjacent && isSameSize && Math.min(...fontScales) >= MIN_WRAPPED_FONT_SCALE
 }
 
-/** Returns { text, lines } for the title among the `lines` of one recipe, or null. */
+/** Splits "Leek tart (serves 4)" into its `text` and `factsText`. */
+function splitOffServings(fullText) {
+  const [statement] = findServings(fullText)
+  const text = statement?.startIndex > 0 ? fullText.slice(0, statement.startIndex) : fullText
+  return { text: text.replace(EDGE_PUNCTUATION_PATTERN, ''), factsText: fullText.slice(text.length) }
+}
+
+/** Returns { text, factsText, lines } for the title among the `lines` of one recipe, or null. */
 export function findTitle(lines) {
   const firstListIndex = lines.find(line => line.role === 'ingredient' || line.role === 'step')?.index ?? Infinity
   const otherLines = lines.filter(line => line.role === 'other' && !line.factCertainty)
@@ -57,5 +67,5 @@ export function findTitle(lines) {
   const bestTitle = scoredTitles.reduce((best, title) => (title.score > best.score ? title : best), {
     score: MIN_TITLE_SCORE,
   })
-  return bestTitle.lines ? { text: bestTitle.text.replace(/^[-—–\s]+|\.$/g, ''), lines: bestTitle.lines } : null
+  return bestTitle.lines ? { ...splitOffServings(bestTitle.text), lines: bestTitle.lines } : null
 }

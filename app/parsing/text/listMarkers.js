@@ -1,4 +1,8 @@
-const BULLET_PATTERN = /^(?:[•·▪▫■□▢☐☑✓✔●○◦‣⁃►▸➤→◆◇❖]\s*|[-–—*+](?:\s+|(?=[\p{L}\p{N}]))|\[[ xX]?\]\s*)+/u
+const SYMBOL_BULLET = '[•·‣⁃←-⇿■-➿⬀-⯿\\u{1f300}-\\u{1faff}]\\ufe0f?\\s*'
+const BULLET_PATTERN = new RegExp(
+  `^(?:${SYMBOL_BULLET}|[-–—*+](?:\\s+|(?=[\\p{L}\\p{N}(]))|\\[[ xX]?\\]\\s*){1,3}`,
+  'u',
+)
 const STEP_WORD = '(?:step|[ée]tape|schritt|paso|passo|stap)'
 // "1.", "1)", "(1)", "1 -" and "Step 1", but neither "1.5 litres" nor "1 - 2 hours".
 const STEP_NUMBER_PATTERN = new RegExp(

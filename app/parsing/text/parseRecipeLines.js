@@ -60,7 +60,7 @@ export function parseRecipeLines(sourceLines, readIngredient) {
   return createDraft({
     title: title?.text,
     description: findDescription(lines, title?.lines ?? []),
-    ...readFacts(lines.filter(statesFacts)),
+    ...readFacts([...lines.filter(statesFacts).map(line => line.text), title?.factsText ?? '']),
     hasAdditionalRecipe: recipes.some(recipe => recipe !== lines && filterByRole(recipe, 'ingredient').length > 0),
     ingredients: assembleIngredients(filterByRole(lines, 'ingredient')).map(row => ({
       ...row,

@@ -53,15 +53,29 @@ function selectStepLines(runs, firstIngredientIndex) {
       !hasMarkedStart && run[0].index > firstIngredientIndex && (followsIngredients || readsAsInstructions(run))
     if (isMarkedAsSteps(run) || isContinuation || isUnmarkedMethod) selectedRuns.push(run)
   })
-  if (selectedRuns.length > 0) return selectedRuns.flat()
-  return stepRuns.filter(run => run[0].startsWithInstruction && readsAsInstructions(run)).flat()
+  return (selectedRuns.length > 0 ? selectedRuns : stepRuns.filter(readsAsInstructions)).flat()
+}
+
+/** An introduction can head the column of an unmarked method. It ends at the first instruction. */
+function findIntroduction(stepLines, ingredientLines) {
+  const isBelowIngredients = stepLines[0]?.index > ingredientLines[0]?.index && stepLines[0].breakBefore !== 'column'
+  const instructionIndex = stepLines.findIndex(
+    line => isInstruction(line) || isMarkedAsSteps([line]) || /\d/.test(line.text),
+  )
+  if (instructionIndex <= 0 || isBelowIngredients || !stepLines[instructionIndex - 1].endsSentence) return []
+  return stepLines.slice(0, instructionIndex)
 }
 
 /** Returns the classified `lines` of one recipe, with the role 'other' for those that stand apart from its lists. */
 export function selectLines(lines) {
   const runs = findRuns(lines)
   const ingredientLines = selectIngredientLines(runs)
-  const selectedLines = new Set([...ingredientLines, ...selectStepLines(runs, ingredientLines[0]?.index ?? Infinity)])
-  const isRejected = line => (line.role === 'ingredient' || line.role === 'step') && !selectedLines.has(line)
-  return lines.map(line => (isRejected(line) ? { ...line, role: 'other' } : line))
+  const stepLines = selectStepLines(runs, ingredientLines[0]?.index ?? Infinity)
+  const selectedLines = new Set([...ingredientLines, ...stepLines])
+  const introductionLines = new Set(findIntroduction(stepLines, ingredientLines))
+  return lines.map(line => {
+    if (introductionLines.has(line)) return { ...line, role: 'other', isIntroduction: true }
+    const isRejected = (line.role === 'ingredient' || line.role === 'step') && !selectedLines.has(line)
+    return isRejected ? { ...line, role: 'other' } : line
+  })
 }

@@ -1,4 +1,6 @@
 import { getHeaderKind } from './headers'
+import { splitIntoRuns } from './sequences'
+import { CONNECTIVES, REMARKS, splitWords } from './vocabulary'
 
 const INLINE_HEADER_PATTERN = /^([^:—]{4,40})(?::|\.?—)\s*(\S.*)$/
 // "Preparation: 20 minutes" and "Method: Stovetop" are not headers.
@@ -7,13 +9,19 @@ const MAX_INSPECTED_LENGTH = 40
 // A comma inside a number or parentheses separates nothing.
 const ITEM_SEPARATOR_PATTERN = /[,;] (?![^()]{0,60}\))/
 
+function splitItems(text) {
+  const isRemark = part => splitWords(part).every(word => REMARKS.has(word) || CONNECTIVES.has(word))
+  const parts = text.replace(/\.$/, '').split(ITEM_SEPARATOR_PATTERN)
+  return splitIntoRuns(parts, part => !isRemark(part)).map(itemParts => itemParts.join(', '))
+}
+
 function splitInlineHeader(sourceLine) {
   const [, header = '', remainingText] = INLINE_HEADER_PATTERN.exec(sourceLine.text) ?? []
   const headerKind = getHeaderKind(header)
   const startsSteps = headerKind === 'steps' && INSTRUCTION_PATTERN.test(remainingText.slice(0, MAX_INSPECTED_LENGTH))
   if (!startsSteps && headerKind !== 'ingredients') return [sourceLine]
 
-  const texts = startsSteps ? [remainingText] : remainingText.replace(/\.$/, '').split(ITEM_SEPARATOR_PATTERN)
+  const texts = startsSteps ? [remainingText] : splitItems(remainingText)
   return [{ ...sourceLine, text: header }, ...texts.map(text => ({ text, pageIndex: sourceLine.pageIndex ?? 0 }))]
 }
 

@@ -11,6 +11,7 @@ const createWordSet = key => new Set(Object.values(VOCABULARY_WORDS).flatMap(tab
 const createFactWordSet = (...keys) => new Set(getFactWords(...keys).flatMap(splitWords))
 
 export const VERBS = createWordSet('verbs')
+export const FINAL_VERBS = createWordSet('finalVerbs')
 export const LEAD_INS = createWordSet('leadIns')
 export const METHOD_WORDS = createWordSet('methodWords')
 export const NARRATIVE_WORDS = createWordSet('narrativeWords')
@@ -32,5 +33,18 @@ const catalogueNouns = INGREDIENTS.flatMap(({ name, aliases }) => [name, ...alia
 const FOODS = new Set([...createWordSet('foods'), ...catalogueNouns])
 
 export const isFoodWord = word => FOODS.has(word) || FOODS.has(singularizeWord(word))
+
+const COMMON_WORD_SETS = [
+  VERBS,
+  FINAL_VERBS,
+  LEAD_INS,
+  METHOD_WORDS,
+  NARRATIVE_WORDS,
+  CONNECTIVES,
+  REMARKS,
+  FACT_LABEL_WORDS,
+]
+
+export const isKnownWord = word => isFoodWord(word) || COMMON_WORD_SETS.some(wordSet => wordSet.has(word))
 
 export const countWords = (words, wordSet) => words.filter(word => wordSet.has(word)).length

@@ -1,5 +1,6 @@
 // Words that tell the parts of a recipe apart: one table per language, lowercase and without accents.
-// verbs: start an instruction. leadIns: start an instruction before its verb. methodWords: occur in instructions.
+// verbs: start an instruction. finalVerbs: end one.
+// leadIns: start an instruction before its verb. methodWords: occur in instructions.
 // narrativeWords: occur in introductions. connectives: cannot end a line. remarks: follow an ingredient's name.
 // foods: dishes and ingredients that the bundled catalogue lacks. staples: need no amount.
 export const VOCABULARY_WORDS = {
@@ -49,7 +50,9 @@ export const VOCABULARY_WORDS = {
     staples: 'sel poivre huile eau gout',
   },
   german: {
-    verbs: 'backen braten geben gib erhitzen hacken kochen mischen schalen schneiden verruhren vorheizen waschen',
+    verbs: 'gib erhitze koche mische schale schneide verruhre wasche',
+    finalVerbs: `abschmecken anbraten backen braten erhitzen geben hacken kochen lassen mischen purieren ruhren schalen
+      schneiden servieren unterheben verruhren vorheizen waschen wurfeln wurzen zugeben`,
     leadIns: 'dann danach anschliessend inzwischen zuerst den die das alles',
     methodWords: 'minuten ofen backofen pfanne topf schussel lassen',
     narrativeWords: 'ich wir rezept lecker',

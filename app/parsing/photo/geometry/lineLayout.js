@@ -1,10 +1,12 @@
-import { getMedian, getOverlap, getQuantile, getWidth, isMeasurable } from './boxes'
+import { getCenterX, getMedian, getOverlap, getQuantile, getWidth, isMeasurable } from './boxes'
 
 // The number of lines on each side that a line is compared with. Perspective changes sizes along a page.
 const WINDOW_RADIUS = 6
 const MIN_SPACED_PITCH_RATIO = 1.24
 const MAX_TIGHT_PITCH_RATIO = 0.86
 const WRAP_TOLERANCE_CHARACTERS = 3
+const MAX_ALIGNMENT_ERROR_EM = 0.5
+const MAX_INDENT_EM = 2
 const CAPITALS_WIDTH_RATIO = 1.2
 // On a curled page the height of a frame says less about the font size than its width does.
 const HEIGHT_WEIGHT = 0.3
@@ -16,12 +18,28 @@ function measureFontSize(box) {
   return em ** (1 - HEIGHT_WEIGHT) * box.height ** HEIGHT_WEIGHT
 }
 
-function followsFullLine(block, index) {
+/** Returns whether `boxes` are centred or aligned on the right, so that a shift of the left edge is no indent. */
+function hasRaggedLeftEdge(boxes) {
+  const countAligned = getX =>
+    boxes.slice(1).filter((box, index) => Math.abs(getX(box) - getX(boxes[index])) < MAX_ALIGNMENT_ERROR_EM * box.em)
+      .length
+  const otherCount = Math.max(
+    countAligned(getCenterX),
+    countAligned(box => box.right),
+  )
+  const shiftCount = boxes
+    .slice(1)
+    .filter((box, index) => Math.abs(box.left - boxes[index].left) > MAX_INDENT_EM * box.em).length
+  return shiftCount > 1 && otherCount > countAligned(box => box.left)
+}
+
+function followsFullLine(block, index, isRagged) {
   const previousBox = block[index - 1]
-  const marginX = Math.max(...getWindow(block, index).map(box => box.right))
+  const getExtent = box => (isRagged ? getWidth(box) : box.right)
+  const maxExtent = Math.max(...getWindow(block, index).map(getExtent))
   const characterWidth = getWidth(previousBox) / previousBox.text.length
   const [firstWord] = block[index].text.split(' ')
-  return previousBox.right + (firstWord.length + WRAP_TOLERANCE_CHARACTERS) * characterWidth > marginX
+  return getExtent(previousBox) + (firstWord.length + WRAP_TOLERANCE_CHARACTERS) * characterWidth > maxExtent
 }
 
 function describeBlockStart(box, previousBox) {
@@ -32,11 +50,12 @@ function describeBlockStart(box, previousBox) {
 function describeBlockLine(block, pitches, index) {
   const pitch = pitches[index - 1]
   const nearbyPitches = getWindow(pitches, index - 1)
+  const isRagged = hasRaggedLeftEdge(getWindow(block, index))
   return {
     breakBefore: pitch > MIN_SPACED_PITCH_RATIO * getQuantile(nearbyPitches, 0.25) ? 'paragraph' : null,
     isTight: pitch < MAX_TIGHT_PITCH_RATIO * getQuantile(nearbyPitches, 0.6),
-    indentEm: (block[index].left - block[index - 1].left) / block[index].em,
-    followsFullLine: followsFullLine(block, index),
+    indentEm: isRagged ? 0 : (block[index].left - block[index - 1].left) / block[index].em,
+    followsFullLine: followsFullLine(block, index, isRagged),
   }
 }
 
