@@ -86,6 +86,7 @@ CREATE TABLE importJob (
   kind TEXT NOT NULL,
   inputUri TEXT NOT NULL,
   pageUris TEXT NOT NULL,
+  recognizedPages TEXT NOT NULL,
   imageUri TEXT,
   state TEXT NOT NULL,
   error TEXT,

@@ -1,3 +1,79 @@
-export function PasteTextScreen() {
-  return null
+import { useEffect, useState } from 'react'
+import { Keyboard, StyleSheet } from 'react-native'
+
+import { Button } from '../../components/core/Button'
+import { InlineMessage } from '../../components/core/InlineMessage'
+import { Input } from '../../components/core/Input'
+import { KeyboardScreen } from '../../components/core/KeyboardScreen'
+import { ScreenFooter } from '../../components/core/ScreenFooter'
+import { ScreenHeader } from '../../components/core/ScreenHeader'
+import { usePaste } from '../../hooks/usePaste'
+import { createDraft } from '../../parsing/createDraft'
+import { classifyText, isTextTooLong, TEXT_ERROR_MESSAGES } from '../../store/imports/classifyText'
+import { SCREEN_MARGIN } from '../../style/tokens'
+import { DiscardPrompt } from '../editor/DiscardPrompt'
+import { getTextRoute } from './getTextRoute'
+
+const PLACEHOLDER = 'Paste a recipe from a message, a note or a website. Pipkin finds its title, ingredients and steps.'
+
+/** The optional route params are the initial `text` with its `errorCode`, and the `sourceUrl` that it is copied from. */
+export function PasteTextScreen({ navigation, route: { params = {} } }) {
+  const [text, setText] = useState(params.text ?? '')
+  const [errorCode, setErrorCode] = useState(params.errorCode)
+  const [nextRoute, setNextRoute] = useState(null)
+  const hasText = text.trim() !== ''
+  const paste = usePaste(changeText)
+
+  // An effect, so that the discard prompt is disarmed before the screen is removed.
+  useEffect(() => {
+    if (nextRoute) navigation.replace(...nextRoute)
+  }, [navigation, nextRoute])
+
+  function changeText(nextText) {
+    const isTooLong = isTextTooLong(nextText)
+    setErrorCode(isTooLong ? 'too-long' : null)
+    if (!isTooLong) setText(nextText)
+  }
+
+  function readRecipe() {
+    Keyboard.dismiss()
+    const result = classifyText(text)
+    if (result.errorCode) setErrorCode(result.errorCode)
+    else setNextRoute(getTextRoute(result, params.sourceUrl))
+  }
+
+  function enterManually() {
+    const { sourceUrl = null } = params
+    setNextRoute(['Editor', { draft: createDraft({}), source: 'manual', sourceUrl, userNotes: text.trim() }])
+  }
+
+  return (
+    <KeyboardScreen>
+      <ScreenHeader title='Paste text'>
+        {hasText && <Button variant='link' title='Clear' style={styles.clear} onPress={() => changeText('')} />}
+      </ScreenHeader>
+      <Input
+        label='Recipe text'
+        multiline
+        placeholder={PLACEHOLDER}
+        value={text}
+        style={styles.input}
+        onChangeText={changeText}
+      />
+      <ScreenFooter message={errorCode && <InlineMessage tone='error'>{TEXT_ERROR_MESSAGES[errorCode]}</InlineMessage>}>
+        {errorCode === 'no-recipe' && <Button variant='secondary' title='Enter manually' onPress={enterManually} />}
+        {hasText ? (
+          <Button title='Read recipe' onPress={readRecipe} />
+        ) : (
+          <Button icon='clipboard-outline' title='Paste' onPress={paste} />
+        )}
+      </ScreenFooter>
+      <DiscardPrompt editor={{ hasUnsavedChanges: hasText && !nextRoute }} />
+    </KeyboardScreen>
+  )
 }
+
+const styles = StyleSheet.create({
+  clear: { marginRight: 12 },
+  input: { flex: 1, paddingHorizontal: SCREEN_MARGIN, paddingTop: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+})

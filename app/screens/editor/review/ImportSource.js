@@ -1,3 +1,23 @@
-export function ImportSource() {
-  return null
+import { useServices } from '../../../context/StoreContext'
+import { getLinkHost } from '../../../domain/links'
+import { PhotoSource } from './PhotoSource'
+import { SourceCard } from './SourceCard'
+
+/** The origin of the draft under review. `onDraft(draft)` is called each time its pages are read anew. */
+export function ImportSource({ job, onDraft }) {
+  return job.kind === 'photo' ? <PhotoSource job={job} onDraft={onDraft} /> : <WebSource job={job} />
+}
+
+function WebSource({ job }) {
+  const { device, showToast } = useServices()
+  const openPage = () => device.openUrl(job.inputUri).catch(() => showToast({ text: "Couldn't open the browser" }))
+  return (
+    <SourceCard
+      job={job}
+      role='link'
+      title={`Read from ${getLinkHost(job.inputUri)}`}
+      subtitle='Tap to compare in your browser'
+      onPress={openPage}
+    />
+  )
 }

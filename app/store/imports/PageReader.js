@@ -1,0 +1,58 @@
+import { getRotationCandidates, scorePageLegibility } from '../../parsing/photo/pageOrientation'
+
+const isUpright = page => getRotationCandidates(page).length === 0
+
+const isBetterPage = (page, otherPage) =>
+  isUpright(page) === isUpright(otherPage)
+    ? scorePageLegibility(page) > scorePageLegibility(otherPage)
+    : isUpright(page)
+
+/** Stores photographed pages and recognizes their text, one image at a time. */
+export class PageReader {
+  #images
+  #services
+  #queue = Promise.resolve()
+
+  constructor({ images, services }) {
+    this.#images = images
+    this.#services = services
+  }
+
+  /** Moves a picked or shared image into storage and returns its name. Rejects when it is not an image. */
+  async storePage(temporaryUri) {
+    try {
+      return await this.#images.storePage(temporaryUri)
+    } finally {
+      await this.#services.fileStorage.deleteTemporaryFile(temporaryUri).catch(() => {})
+    }
+  }
+
+  /** Returns `{ pageUri, page }`. `pageUri` names a new, upright copy when the stored image is not upright. */
+  readPage(pageUri) {
+    const result = this.#queue.then(() => this.#readUprightPage(pageUri))
+    this.#queue = result.catch(() => {})
+    return result
+  }
+
+  async #readUprightPage(pageUri) {
+    let bestReading = await this.#recognize(pageUri)
+    const rotatedUris = []
+    try {
+      for (const rotationDegrees of getRotationCandidates(bestReading.page)) {
+        const rotatedUri = await this.#images.storePage(this.#images.getUri(pageUri), rotationDegrees)
+        rotatedUris.push(rotatedUri)
+        const reading = await this.#recognize(rotatedUri)
+        if (isBetterPage(reading.page, bestReading.page)) bestReading = reading
+      }
+    } catch (error) {
+      await this.#images.deleteUnreferenced(rotatedUris)
+      throw error
+    }
+    await this.#images.deleteUnreferenced(rotatedUris.filter(uri => uri !== bestReading.pageUri))
+    return bestReading
+  }
+
+  async #recognize(pageUri) {
+    return { pageUri, page: await this.#services.textRecognizer.recognize(this.#images.getUri(pageUri)) }
+  }
+}
