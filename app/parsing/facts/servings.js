@@ -7,7 +7,8 @@ const createSource = (...keys) => createWordSource(getWords(...keys))
 const TIME_UNIT = createSource('days', 'hours', 'minutes', 'seconds')
 const TIME_LABEL = createSource('prepMin', 'cookMin', 'restMin', 'totalMin')
 const NOUN = createSource('servingsNouns')
-const NUMBER = `(?:${DIGIT_NUMBER}|${WORD_NUMBER})`
+// "Serves 4/6" is a range, not a fraction.
+const NUMBER = `(?:[2-9](?=/\\d(?! ?cup))|${DIGIT_NUMBER}|${WORD_NUMBER})`
 // Excludes the "30" of "Serves 4 - 30 min" and the "9" of "a 9-inch pie".
 const IS_COUNT = `(?![.,]?\\d|[ -]?(?:${TIME_UNIT}|inch|cm\\b|["”]|x ?\\d))`
 const RANGE_END = `(?: {0,3}(?:${DASH}|/|${createSource('rangeWords')}) {0,3}${NUMBER}${IS_COUNT})?`

@@ -1,56 +1,48 @@
 import { parseDocument } from 'htmlparser2'
 import { resolveLink } from '../../domain/links'
 import { createDraft } from '../createDraft'
+import { parseIngredientLine } from '../ingredient/parseIngredientLine'
 import { parseIngredientList } from '../text/parseIngredientList'
 import { parseStepList } from '../text/parseStepList'
+import { completeRecipe, isComplete } from './completeRecipe'
+import { insertSubheadings, readListedIngredientLines } from './page/ingredientSubheadings'
 import { readPageRecipe } from './page/readPageRecipe'
 import { readJsonLdScripts, sliceJsonLdScripts } from './schema/jsonLdScripts'
 import { readMicrodata } from './schema/microdata'
 import { readSchemaRecipe } from './schema/schemaRecipe'
 
 const IMAGE_REFERENCE_PATTERN = /^(?:https?:)?\/|\.(?:jpe?g|png|webp|gif|avif)(?:\?|$)/i
+const MIN_QUANTITY_COUNT = 3
 
-const hasContent = recipe => Boolean(recipe) && recipe.ingredientLines.length + recipe.stepLines.length > 0
-const hasTime = recipe => Boolean(recipe.prepMin || recipe.cookMin || recipe.totalMin)
-// A single ingredient is usually a whole list in one string.
-const hasIngredientList = recipe => recipe.ingredientLines.length > 1
+const hasContent = recipe => recipe?.ingredientLines.length > 0 || recipe?.stepLines.length > 0
 
-const isComplete = recipe =>
-  Boolean(recipe?.title && recipe.servings) &&
-  hasTime(recipe) &&
-  hasIngredientList(recipe) &&
-  recipe.stepLines.length > 0
-
-/** Returns `recipe` with what it lacks taken from `fallback`. The times come from one of the two as a whole. */
-function completeRecipe(recipe, fallback) {
-  const { prepMin, cookMin, restMin, totalMin } = hasTime(recipe) ? recipe : fallback
-  const statedFields = Object.fromEntries(Object.entries(recipe).filter(([, value]) => value !== null))
-  const keepsIngredients = hasIngredientList(recipe) || fallback.ingredientLines.length === 0
-  return {
-    ...fallback,
-    ...statedFields,
-    ...{ prepMin, cookMin, restMin, totalMin },
-    ingredientLines: (keepsIngredients ? recipe : fallback).ingredientLines,
-    stepLines: (recipe.stepLines.length > 0 ? recipe : fallback).stepLines,
-  }
+/** A shop lists ingredients, and an article lists amounts. A recipe has two of: a header, quantities and steps. */
+function readsAsRecipe({ ingredientLines, stepLines, hasLabelledIngredients }) {
+  const quantityCount = ingredientLines.filter(line => parseIngredientLine(line).quantity !== null).length
+  const hasSteps = stepLines.length > 0
+  if (hasLabelledIngredients && hasSteps) return quantityCount > 0
+  return (hasLabelledIngredients || hasSteps) && quantityCount >= MIN_QUANTITY_COUNT
 }
 
-function extractFromDocument(document) {
-  const markupRecipes = [
-    { extractionMethod: 'json-ld', ...readSchemaRecipe(readJsonLdScripts(document)) },
-    { extractionMethod: 'microdata', ...readSchemaRecipe(readMicrodata(document)) },
-  ].filter(recipe => recipe.ingredientLines)
+function extractFromScripts(html, pageUrl) {
+  const recipe = readSchemaRecipe(readJsonLdScripts(sliceJsonLdScripts(html)), pageUrl)
+  if (!recipe || !isComplete(recipe)) return null
+
+  const ingredientLines = insertSubheadings(recipe.ingredientLines, readListedIngredientLines(html))
+  return { ...recipe, ingredientLines, extractionMethod: 'json-ld' }
+}
+
+function extractFromDocument(html, pageUrl) {
+  const document = parseDocument(html)
+  const jsonLdRecipe = readSchemaRecipe(readJsonLdScripts(document), pageUrl)
+  const microdataRecipe = readSchemaRecipe(readMicrodata(document), pageUrl)
   const pageRecipe = readPageRecipe(document)
-  const recipe = [...markupRecipes, pageRecipe].reduce(completeRecipe)
 
-  const markupRecipe = markupRecipes.find(hasContent)
-  if (markupRecipe) return { ...recipe, extractionMethod: markupRecipe.extractionMethod }
-  return pageRecipe.ingredientLines.length > 0 ? { ...recipe, extractionMethod: 'page-text' } : null
-}
-
-function extractRecipe(html) {
-  const recipe = readSchemaRecipe(readJsonLdScripts(sliceJsonLdScripts(html)))
-  return isComplete(recipe) ? { ...recipe, extractionMethod: 'json-ld' } : extractFromDocument(parseDocument(html))
+  const recipe = [jsonLdRecipe, microdataRecipe, pageRecipe].filter(Boolean).reduce(completeRecipe)
+  const ingredientLines = insertSubheadings(recipe.ingredientLines, pageRecipe.ingredientLines)
+  if (hasContent(jsonLdRecipe)) return { ...recipe, ingredientLines, extractionMethod: 'json-ld' }
+  if (hasContent(microdataRecipe)) return { ...recipe, ingredientLines, extractionMethod: 'microdata' }
+  return readsAsRecipe(pageRecipe) ? { ...recipe, extractionMethod: 'page-text' } : null
 }
 
 /**
@@ -58,7 +50,7 @@ function extractRecipe(html) {
  * 'json-ld', 'microdata' or 'page-text'. `pageUrl` is the base of relative links.
  */
 export function parseRecipeHtml(html, pageUrl) {
-  const recipe = extractRecipe(html)
+  const recipe = extractFromScripts(html, pageUrl) ?? extractFromDocument(html, pageUrl)
   if (!recipe) return null
 
   const draft = createDraft({

@@ -7,6 +7,7 @@ test.each([
   ['serves six', 6],
   ['8 serving(s)', 8],
   ['Pour 6 personnes', 6],
+  ['Serves 4/6', 4],
   ['2 dozen', 24],
   ['One 9-inch pie', 1],
   ['1 loaf, serves 8', 8],

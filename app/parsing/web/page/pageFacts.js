@@ -1,47 +1,62 @@
+import { parseNutrition } from '../../facts/nutrition'
 import { parseRecipeFacts } from '../../facts/recipeFacts'
 
 const MAX_FACT_LINE_LENGTH = 120
-const MAX_OTHER_WORD_COUNT = 2
-// How far from the start of the ingredient list a fact can be. Beyond that are teasers of other recipes.
+const MAX_OTHER_WORDS_PER_FACT = 2
+// How far from the ingredient list a fact can be. Beyond that are teasers of other recipes.
 const PRECEDING_LINE_COUNT = 40
-const FOLLOWING_LINE_COUNT = 4
+const FOLLOWING_LINE_COUNT = 20
+const MAX_NUTRITION_LINE_COUNT = 30
 
-function readFactText(text) {
+const hasDigit = line => /\d/.test(line.text)
+
+function parseFactText(text, maxOtherWordsPerFact) {
   if (text.length > MAX_FACT_LINE_LENGTH) return null
   const { remainingText, ...facts } = parseRecipeFacts(text)
   const factCount = Object.keys(facts).length
   const otherWordCount = remainingText.split(' ').filter(Boolean).length
-  return factCount > 0 && otherWordCount <= MAX_OTHER_WORD_COUNT * factCount ? { facts, otherWordCount } : null
+  return factCount > 0 && otherWordCount <= maxOtherWordsPerFact * factCount ? facts : null
 }
 
-function readFactLines(lines) {
+/** Reads a label and its value that are separate blocks, in either order. */
+function parseFactPair(line, nextLine) {
+  if (!nextLine || nextLine.sharedDepth < line.sharedDepth || hasDigit(line) === hasDigit(nextLine)) return null
+  const separator = hasDigit(line) || line.text.endsWith(':') ? ' ' : ': '
+  return parseFactText(`${line.text}${separator}${nextLine.text}`, 0)
+}
+
+function readFactsList(lines) {
   const factsList = []
   for (let index = 0; index < lines.length; index += 1) {
-    const [line, nextLine] = [lines[index], lines[index + 1]]
-    const single = readFactText(line.text)
-    // A label and its value are often separate blocks, in either order.
-    const isPair =
-      nextLine && nextLine.sharedDepth >= line.sharedDepth && /\d/.test(line.text) !== /\d/.test(nextLine.text)
-    const pair = isPair
-      ? readFactText(`${line.text.replace(/:$/, '')}${/\d/.test(line.text) ? ' ' : ': '}${nextLine.text}`)
-      : null
-    if (pair?.otherWordCount === 0) {
-      factsList.push(pair.facts)
-      index += 1
-    } else if (single) {
-      factsList.push(single.facts)
-    }
+    const pairFacts = parseFactPair(lines[index], lines[index + 1])
+    const facts = pairFacts ?? parseFactText(lines[index].text, MAX_OTHER_WORDS_PER_FACT)
+    if (facts) factsList.push(facts)
+    if (pairFacts) index += 1
   }
   return factsList
 }
 
-/** Returns those of { servings, prepMin, cookMin, restMin, totalMin } that the page states around `ingredientList`. */
-export function readPageFacts(lines, ingredientList) {
-  const { startIndex } = ingredientList.section
-  const endIndex = ingredientList.lastLine.index + 1
-  const precedingLines = lines.slice(Math.max(0, startIndex - PRECEDING_LINE_COUNT), Math.min(endIndex, startIndex + 8))
-  const followingLines = lines.slice(endIndex, endIndex + FOLLOWING_LINE_COUNT)
-  const read = someLines => readFactLines(someLines.filter(line => !line.isLink))
-  // Later entries win, so the nearest preceding statement decides.
-  return Object.assign({}, ...read(followingLines), ...read(precedingLines))
+/** Returns those of { servings, prepMin, cookMin, restMin, totalMin } that page `lines` state around the list `rows`. */
+export function readPageFacts(lines, rows) {
+  const startIndex = rows[0].index
+  const endIndex = rows[rows.length - 1].index + 1
+  const readRange = (rangeStart, rangeEnd) =>
+    readFactsList(lines.slice(Math.max(0, rangeStart), rangeEnd).filter(line => !line.isLink))
+
+  // Later entries win, so the nearest statement decides.
+  const precedingFacts = Object.assign({}, ...readRange(startIndex - PRECEDING_LINE_COUNT, startIndex))
+  // After the list, a duration is part of a step.
+  const followingServings = readRange(endIndex, endIndex + FOLLOWING_LINE_COUNT).find(facts => facts.servings)?.servings
+  return { servings: followingServings, ...precedingFacts }
+}
+
+/** Returns those of { kcal, proteinG, carbsG, fatG } that the first nutrition section with an energy value states. */
+export function readPageNutrition(sections) {
+  const readText = ({ lines }) =>
+    lines
+      .slice(0, MAX_NUTRITION_LINE_COUNT)
+      .map(line => line.text)
+      .join(' ')
+  const nutritionSections = sections.filter(section => section.kind === 'nutrition')
+  return nutritionSections.map(section => parseNutrition(readText(section))).find(nutrition => nutrition.kcal) ?? {}
 }

@@ -26,7 +26,7 @@ function getClassNames({ name, attribs }) {
 
 function getRole(classNames, parentRole) {
   const isIngredients = INGREDIENTS_CLASS_PATTERN.test(classNames)
-  if (isIngredients === STEPS_CLASS_PATTERN.test(classNames)) return isIngredients ? null : parentRole
+  if (isIngredients === STEPS_CLASS_PATTERN.test(classNames)) return isIngredients ? 'mixed' : parentRole
   return isIngredients ? 'ingredients' : 'steps'
 }
 
@@ -46,13 +46,18 @@ function createContext(element, classNames, parent) {
   }
 }
 
+// The field of a servings stepper.
+const isCountField = ({ name, attribs }) =>
+  name === 'input' && ['number', 'text'].includes(attribs.type) && /^\d{1,2}$/.test(attribs.value)
+
 // Style sheets, not whitespace, separate table cells and the spans of an amount, a unit and a name.
 const isFollowedByGap = ({ name, next }) => name === 'td' || name === 'th' || (name === 'span' && next?.name === 'span')
 
 /**
  * Returns the visible lines below `root`, without navigation and comments. A line has:
- * - `text`, `headingLevel`, `listItem` (the enclosing li element), and `isBold` and `isLink` when all of its text is;
- * - `role`: 'ingredients' or 'steps' when the class names of an enclosing element say so;
+ * - `text`, `index`, `headingLevel`, and `isBold` and `isLink` when all of its text is;
+ * - `listItem` and `listItemDepth`: the enclosing li element;
+ * - `role`: 'ingredients', 'steps' or 'mixed' (both) when the class names of an enclosing element say so;
  * - `shape`: equal for lines in the same kind of block element at the same depth, such as the rows of one list;
  * - `sharedDepth`: the depth of the innermost element that also holds the previous line.
  */
@@ -90,6 +95,7 @@ export function readPageLines(root) {
       const classNames = getClassNames(node)
       if (SKIPPED_CLASS_PATTERN.test(classNames)) return false
       if (isBlockElement(node)) endLine()
+      if (isCountField(node)) appendText(` ${node.attribs.value} `)
       contexts.push(createContext(node, classNames, contexts[contexts.length - 1]))
     },
     exit(node) {

@@ -1,53 +1,61 @@
 import { splitStepNumber } from '../../text/listMarkers'
-import { prependStepTitle } from '../stepLines'
-import { hasLetter, isProse, isTitle } from './lineKinds'
-import { findListEnd } from './sections'
+import { hasStepText, prependStepTitle } from '../stepLines'
+import { isProse, isTitle } from './lineKinds'
+import { findLeadingIndexes, findListEnd } from './sections'
 
-const MAX_LEAD_IN_LINE_COUNT = 6
 const MIN_FIRST_STEP_LENGTH = 20
+const MAX_INTRODUCTION_LINE_COUNT = 2
+const MIN_SHORT_STEP_COUNT = 2
+const DEFAULT_HEADER_LEVEL = 2
 
-const hasStepText = line => !line.isLink && hasLetter({ text: splitStepNumber(line.text).text })
+const isStepContent = line => !line.isLink && hasStepText(line.text)
 const isNumbered = line => splitStepNumber(line.text).stepNumber !== null
-const isListStart = line => hasStepText(line) && !isTitle(line) && line.text.length >= MIN_FIRST_STEP_LENGTH
+const canBeFirstStep = line => isStepContent(line) && !isTitle(line) && line.text.length >= MIN_FIRST_STEP_LENGTH
 
-function readSteps(lines, header) {
-  const candidateIndexes = lines
-    .slice(0, MAX_LEAD_IN_LINE_COUNT)
-    .flatMap((line, index) => (isListStart(line) ? index : []))
-  const anchorIndex =
-    candidateIndexes.slice(0, 3).find(index => lines[index].listItem || isNumbered(lines[index])) ?? candidateIndexes[0]
+/** Returns the index of a line whose shape the steps have: a list item, or else the first paragraph. */
+function findAnchorIndex(lines) {
+  const indexes = findLeadingIndexes(lines, canBeFirstStep).slice(0, MAX_INTRODUCTION_LINE_COUNT + 1)
+  return indexes.find(index => lines[index].listItem || isNumbered(lines[index])) ?? indexes[0]
+}
+
+function readSteps({ lines, header }) {
+  const anchorIndex = findAnchorIndex(lines)
   if (anchorIndex === undefined) return []
 
   const anchor = lines[anchorIndex]
-  const containerDepth = Math.min(...lines.slice(header ? 0 : 1, anchorIndex + 1).map(line => line.sharedDepth))
+  const containerDepth = header ? Math.min(...lines.slice(0, anchorIndex + 1).map(line => line.sharedDepth)) : 0
+  const maxEndLevel = header?.headingLevel ?? DEFAULT_HEADER_LEVEL
   const isEnd = line =>
-    (header && line.sharedDepth < containerDepth) ||
+    line.sharedDepth < containerDepth ||
     (anchor.role === 'steps' && line.role === null && !isTitle(line)) ||
-    (line.headingLevel && line.headingLevel <= (header?.headingLevel ?? 2) && !isNumbered(line))
-  const listLines = lines.slice(0, findListEnd(lines, anchorIndex, isEnd)).filter(hasStepText)
-  const isStep = line => !isTitle(line) && (line.shape === anchor.shape || (line.index > anchor.index && isProse(line)))
+    (line.headingLevel && line.headingLevel <= maxEndLevel && !isNumbered(line))
+  const listLines = lines.slice(0, findListEnd(lines, anchorIndex, isEnd)).filter(isStepContent)
 
+  const isInList = line => line.shape === anchor.shape || (line.index > anchor.index && isProse(line))
   return listLines.flatMap((line, index) => {
-    if (!isStep(line)) return []
+    if (isTitle(line) || line.role !== anchor.role || !isInList(line)) return []
     const previousLine = listLines[index - 1]
     return previousLine && isTitle(previousLine) ? prependStepTitle(previousLine.text, [line.text]) : line.text
   })
 }
 
-/** Returns the steps that belong to `ingredientList`, which can be null, one line each. */
+/**
+ * Returns the steps that belong to `ingredientList`, which can be null, one line each: the first steps section after
+ * the list, or else the nearest one before it, or else the text that follows the list.
+ */
 export function findStepLines(sections, ingredientList) {
-  const listIndex = ingredientList?.lastLine.index ?? 0
-  const stepSections = sections.filter(section => section.kind === 'steps')
+  const listIndex = ingredientList?.rows[ingredientList.rows.length - 1].index ?? -1
+  const followsList = line => line.index > listIndex
+  const stepSections = sections.filter(section => section.kind === 'steps' && section.lines.length > 0)
   const candidates = [
-    ...stepSections.filter(section => section.startIndex > listIndex),
-    ...stepSections.filter(section => section.startIndex <= listIndex).reverse(),
+    ...stepSections.filter(section => followsList(section.lines[0])),
+    ...stepSections.filter(section => !followsList(section.lines[0])).reverse(),
+    { header: null, lines: ingredientList?.section.lines.filter(followsList) ?? [] },
   ]
-  if (ingredientList)
-    candidates.push({ header: null, lines: ingredientList.section.lines.filter(line => line.index > listIndex + 0) })
-
-  for (const { lines, header } of candidates) {
-    const stepLines = readSteps(lines, header)
-    if (stepLines.some(text => isProse({ text })) || stepLines.length > 2) return stepLines
+  for (const section of candidates) {
+    const stepLines = readSteps(section)
+    const minStepCount = section.header ? 1 : MIN_SHORT_STEP_COUNT
+    if (stepLines.length >= minStepCount || stepLines.some(text => isProse({ text }))) return stepLines
   }
   return []
 }

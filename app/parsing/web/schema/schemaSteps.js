@@ -1,9 +1,11 @@
 import { getHeaderKind } from '../../text/headers'
-import { prependStepTitle } from '../stepLines'
+import { splitIntoRuns } from '../../text/sequences'
+import { hasStepText, prependStepTitle } from '../stepLines'
 import { getPlainLines, getPlainText } from './plainText'
 import { hasType, isObject } from './schemaGraph'
 
 const MAX_SECTION_DEPTH = 5
+const MAX_SUBHEADING_LENGTH = 60
 const CONTENT_PROPERTY_NAMES = ['itemListElement', 'text', 'item', 'description', 'name']
 const INLINE_NUMBER_PATTERN = /(?<=^|[\s.!。])(\d{1,3})[.)、](?!\d)/g
 
@@ -17,6 +19,19 @@ function splitNumberedSteps(line) {
   }
   if (startIndexes[0] !== 0) return [line]
   return startIndexes.map((startIndex, index) => line.slice(startIndex, startIndexes[index + 1]))
+}
+
+/** Joins a line that continues the sentence of the line before it. */
+function joinWrappedLines(lines) {
+  const startsSentence = (line, run) => !/^\p{Ll}/u.test(line) || /[.!?]$/.test(run.at(-1))
+  return splitIntoRuns(lines, startsSentence).map(run => run.join(' '))
+}
+
+/** Joins a line such as "For the sauce:" to the step after it. */
+function joinSubheadings(lines) {
+  const isSubheading = line => line.endsWith(':') && line.length <= MAX_SUBHEADING_LENGTH
+  const runs = splitIntoRuns(lines, (line, run) => run.length > 1 || !isSubheading(run[0]))
+  return runs.flatMap(run => (run.length > 1 ? prependStepTitle(run[0], run.slice(1)) : run))
 }
 
 /** Returns one line per step of the schema.org `recipeNode`. */
@@ -36,14 +51,16 @@ export function readStepLines(recipeNode, graph) {
 
   function readSection(section, depth) {
     const lines = readProperty(section, 'itemListElement', depth + 1)
-    const title = typeof section.name === 'string' ? getPlainText(section.name) : ''
+    const [name] = graph.getValues(section, 'name')
+    const title = typeof name === 'string' ? getPlainText(name) : ''
     return getHeaderKind(title) === 'steps' ? lines : prependStepTitle(title, lines)
   }
 
   function readProperty(node, propertyName, depth) {
     const values = graph.getValues(node, propertyName)
     return values.flatMap(value => {
-      if (typeof value === 'string') return getPlainLines(value).flatMap(splitNumberedSteps)
+      if (typeof value === 'string')
+        return joinWrappedLines(getPlainLines(value)).flatMap(splitNumberedSteps).filter(hasStepText)
       if (!isObject(value)) return []
       const isTitledSection =
         depth === 0 && values.length > 1 && hasType(value, 'howtosection') && value.itemListElement
@@ -51,5 +68,5 @@ export function readStepLines(recipeNode, graph) {
     })
   }
 
-  return readProperty(recipeNode, 'recipeInstructions', 0)
+  return joinSubheadings(readProperty(recipeNode, 'recipeInstructions', 0))
 }
