@@ -1,5 +1,157 @@
-export class SearchStore {
-  async load() {}
+import { action, computed, makeObservable, observableRef } from 'mobx'
 
-  dispose() {}
+import { filterRecipes, hasActiveFilter, NO_FILTERS } from '../domain/search/filterRecipes'
+import { groupIngredients } from '../domain/search/groupIngredients'
+import { RecipeIndex } from '../domain/search/RecipeIndex'
+import { searchRecipes } from '../domain/search/searchRecipes'
+import { toSearchText } from '../domain/search/searchText'
+import { sortByKey } from '../domain/search/sortByKey'
+import { toggleItem } from '../domain/search/toggleItem'
+import { SearchHistoryStore } from './SearchHistoryStore'
+
+const DEFAULT_SORT_ORDER = 'newest'
+const MAX_SUGGESTED_RECIPE_COUNT = 8
+
+const cachedComputed = computed({ keepAlive: true })
+
+/** The query, filters and sort order of Search, and look-ups in the recipe index. */
+export class SearchStore {
+  query = ''
+  /** 'newest', 'name' or 'time'. */
+  sortOrder = DEFAULT_SORT_ORDER
+  selectedFilters = NO_FILTERS
+  #dependencies
+  #index = null
+
+  constructor({ database, services, categories, ingredients, recipes }) {
+    this.#dependencies = { categories, ingredients, recipes }
+    this.history = new SearchHistoryStore({ database, services })
+    recipes.addChangeListener(change => this.#updateIndex(change))
+    makeObservable(this, {
+      query: observableRef,
+      sortOrder: observableRef,
+      selectedFilters: observableRef,
+      filters: cachedComputed,
+      filteredSummaries: cachedComputed,
+      sortedSummaries: cachedComputed,
+      ingredientGroups: computed,
+      setQuery: action,
+      setSortOrder: action,
+      updateFilters: action,
+      reset: action,
+    })
+  }
+
+  /** The selected filters, without any category or ingredient that has since been deleted. */
+  get filters() {
+    const { categories, ingredients } = this.#dependencies
+    const { categoryIds, ingredientIds } = this.selectedFilters
+    return {
+      ...this.selectedFilters,
+      categoryIds: categoryIds.filter(id => categories.getById(id)),
+      ingredientIds: ingredientIds.filter(id => ingredients.getById(id)),
+    }
+  }
+
+  get hasFilters() {
+    return hasActiveFilter(this.filters)
+  }
+
+  get filteredSummaries() {
+    const { recipes } = this.#dependencies
+    return filterRecipes(recipes.summaries, this.filters, {
+      findRecipeIds: ingredientId => this.findRecipeIds(ingredientId),
+      getSeason: summary => recipes.getSeason(summary),
+    })
+  }
+
+  get sortedSummaries() {
+    if (this.sortOrder === 'newest') return this.filteredSummaries
+    if (this.sortOrder === 'time') return sortByKey(this.filteredSummaries, summary => summary.totalMin ?? Infinity)
+
+    const index = this.#getIndex()
+    return sortByKey(this.filteredSummaries, summary => index.getTitleText(summary.id))
+  }
+
+  get suggestedSummaries() {
+    return this.filteredSummaries.slice(0, MAX_SUGGESTED_RECIPE_COUNT)
+  }
+
+  get ingredientGroups() {
+    const { all, includeVarieties } = this.#dependencies.ingredients
+    const index = this.#getIndex()
+    return groupIngredients(all, ingredientId =>
+      includeVarieties([ingredientId]).some(id => index.getRecipeIds(id).length > 0),
+    )
+  }
+
+  load() {
+    return this.history.load()
+  }
+
+  setQuery(query) {
+    this.query = query
+  }
+
+  setSortOrder(sortOrder) {
+    this.sortOrder = sortOrder
+  }
+
+  updateFilters(changes) {
+    this.selectedFilters = { ...this.filters, ...changes }
+  }
+
+  /** Adds `id` to the filter `listName` ('ingredientIds' or 'categoryIds'), or removes it. */
+  toggleFilterItem(listName, id) {
+    this.updateFilters({ [listName]: toggleItem(this.filters[listName], id) })
+  }
+
+  clearFilters() {
+    this.updateFilters(NO_FILTERS)
+  }
+
+  /** Starts a new search with only `filters`. */
+  reset(filters) {
+    this.query = ''
+    this.sortOrder = DEFAULT_SORT_ORDER
+    this.selectedFilters = { ...NO_FILTERS, ...filters }
+  }
+
+  /** Returns the result of searchRecipes for `query` among the recipes that pass the filters. */
+  findRecipes(query) {
+    if (toSearchText(query) === '') return { matches: this.sortedSummaries, getMatchedIngredientIds: () => [] }
+
+    const { ingredients } = this.#dependencies
+    return searchRecipes(this.sortedSummaries, query, {
+      index: this.#getIndex(),
+      findIngredientIds: (word, words) =>
+        ingredients.includeVarieties(ingredients.findByWord(word, words).map(({ id }) => id)),
+    })
+  }
+
+  /** Returns the set of ids of the recipes that use an ingredient or one of its varieties. */
+  findRecipeIds(ingredientId) {
+    return this.#getIndex().findByIngredients(this.#dependencies.ingredients.includeVarieties([ingredientId]))
+  }
+
+  /** Returns the summaries that findRecipeIds selects, newest first. */
+  findRecipesWithIngredient(ingredientId) {
+    const recipeIds = this.findRecipeIds(ingredientId)
+    return this.#dependencies.recipes.summaries.filter(({ id }) => recipeIds.has(id))
+  }
+
+  /** Builds the index on first use, which keeps it out of start-up. */
+  #getIndex() {
+    // Reading `summaries` on every call makes the caller's reaction depend on the library.
+    const { summaries } = this.#dependencies.recipes
+    return (this.#index ??= new RecipeIndex(summaries))
+  }
+
+  #updateIndex({ type, recipeId }) {
+    if (type === 'loaded') this.#index = null
+    if (!this.#index) return
+
+    this.#index.remove(recipeId)
+    if (type === 'saved') this.#index.add(this.#dependencies.recipes.summaries.find(({ id }) => id === recipeId))
+  }
 }

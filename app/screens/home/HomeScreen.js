@@ -1,3 +1,44 @@
-export function HomeScreen() {
-  return null
-}
+import { useScrollToTop } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import { observer } from 'mobx-react-lite'
+import { useRef } from 'react'
+
+import { TabScreen, TabTitle } from '../../components/core/TabScreen'
+import { useStore } from '../../context/StoreContext'
+import { MONTH_NAMES } from '../../domain/seasons'
+import { useTabBarInset } from '../../hooks/useTabBarInset'
+import { EmptyLibrary } from './EmptyLibrary'
+import { HomeSection } from './HomeSection'
+import { ImportBanner } from './ImportBanner'
+
+// The key stops a recycled cell from keeping the horizontal scroll offset of another section.
+const renderSection = ({ item }) => <HomeSection key={item.key} section={item} />
+
+export const HomeScreen = observer(function HomeScreen() {
+  const { calendar, home } = useStore()
+  const paddingBottom = useTabBarInset()
+  const listRef = useRef(null)
+  useScrollToTop(listRef)
+
+  return (
+    <TabScreen>
+      <FlashList
+        ref={listRef}
+        data={home.sections}
+        keyExtractor={section => section.key}
+        getItemType={section => section.type}
+        renderItem={renderSection}
+        ListHeaderComponent={
+          <>
+            <TabTitle overline='What to cook in' title={MONTH_NAMES[calendar.today.month - 1]} />
+            <ImportBanner />
+          </>
+        }
+        ListEmptyComponent={EmptyLibrary}
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </TabScreen>
+  )
+})

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list'
+import { observer } from 'mobx-react-lite'
+import { useEffect, useRef, useState } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { SCREEN_MARGIN } from '../../style/tokens'
+import { Button } from '../core/Button'
+import { EmptyState } from '../core/EmptyState'
+import { SearchField } from '../core/SearchField'
+import { Text } from '../core/Text'
+import { IngredientRow } from './IngredientRow'
+
+function createGroupItems({ title, ingredients }) {
+  if (ingredients.length === 0) return []
+  return [{ title }, ...ingredients.map(ingredient => ({ ingredient, label: ingredient.displayName }))]
+}
+
+/**
+ * A search field above `groups`, each `{ title, ingredients }`, or above the matches among all ingredients once there
+ * is a query. `getRowProps(ingredient)` gives the props of a row. The ingredient `excludedId` is never listed.
+ */
+export const IngredientSearchList = observer(function IngredientSearchList({
+  groups,
+  getRowProps,
+  excludedId,
+  message,
+  bottomInset = 0,
+}) {
+  const { ingredients } = useStore()
+  const [query, setQuery] = useState('')
+  const listRef = useRef(null)
+  const hasQuery = query.trim() !== ''
+  const items = hasQuery ? ingredients.findByName(query) : groups.flatMap(createGroupItems)
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false })
+  }, [query])
+
+  function renderItem({ item: { title, ingredient, label } }) {
+    if (ingredient) return <IngredientRow ingredient={ingredient} label={label} {...getRowProps(ingredient)} />
+    return (
+      <Text variant='overline' color='textMuted' role='heading' style={styles.groupTitle}>
+        {title}
+      </Text>
+    )
+  }
+
+  return (
+    <>
+      <SearchField
+        label='Search ingredients'
+        placeholder='Search ingredients'
+        value={query}
+        style={styles.field}
+        onChangeText={setQuery}
+      />
+      <FlashList
+        ref={listRef}
+        data={items.filter(({ ingredient }) => !ingredient || ingredient.id !== excludedId)}
+        keyExtractor={({ title, ingredient }) => title ?? ingredient.id}
+        getItemType={({ title }) => (title ? 'title' : 'ingredient')}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          message && !hasQuery ? (
+            <Text variant='caption' color='textMuted' style={styles.message}>
+              {message}
+            </Text>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState illustrationId='basket' message='No ingredient has that name.'>
+            <Button variant='secondary' title='Clear search' onPress={() => setQuery('')} />
+          </EmptyState>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode='on-drag'
+        keyboardShouldPersistTaps='handled'
+        contentContainerStyle={{ paddingBottom: bottomInset + SCREEN_MARGIN }}
+      />
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: SCREEN_MARGIN, marginTop: 16, marginBottom: 8 },
+  message: { marginHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  groupTitle: { marginHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 4 },
+})

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '../core/Button'
+import { ButtonRow } from '../core/ButtonRow'
+
+/** The next action of a screen whose library is empty. */
+export function AddRecipeButtons() {
+  const navigation = useNavigation()
+  return (
+    <View style={styles.buttons}>
+      <Button
+        title='Photo'
+        icon='camera-outline'
+        onPress={() => navigation.navigate('PhotoImport', { source: 'camera' })}
+      />
+      <ButtonRow>
+        <Button
+          variant='secondary'
+          title='Web'
+          icon='link-variant'
+          style={styles.button}
+          onPress={() => navigation.navigate('WebImport')}
+        />
+        <Button
+          variant='secondary'
+          title='Manual'
+          icon='pencil-outline'
+          style={styles.button}
+          onPress={() => navigation.navigate('Editor', {})}
+        />
+      </ButtonRow>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: 10 },
+  // Wider than either title, so that both buttons grow from the same width.
+  button: { minWidth: 128 },
+})

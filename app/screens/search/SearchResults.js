@@ -1,0 +1,99 @@
+import { useScrollToTop } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import { observer } from 'mobx-react-lite'
+import { useEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '../../components/core/Button'
+import { EmptyState } from '../../components/core/EmptyState'
+import { Text } from '../../components/core/Text'
+import { AddRecipeButtons } from '../../components/recipe/AddRecipeButtons'
+import { RecipeRow } from '../../components/recipe/RecipeRow'
+import { useStore } from '../../context/StoreContext'
+import { formatCount } from '../../domain/formatCount'
+import { useTabBarInset } from '../../hooks/useTabBarInset'
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../style/tokens'
+import { SORT_TITLES } from './SortButton'
+
+export const SearchResults = observer(function SearchResults({ query, onOpenRecipe }) {
+  const { ingredients, search } = useStore()
+  const { selectedFilters, sortOrder, hasFilters } = search
+  const { matches, getMatchedIngredientIds } = search.findRecipes(query)
+  const paddingBottom = useTabBarInset()
+  const listRef = useRef(null)
+  useScrollToTop(listRef)
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false })
+  }, [query, selectedFilters, sortOrder])
+
+  function renderRow({ item: summary }) {
+    const names = ingredients.getByIds(getMatchedIngredientIds(summary)).map(({ displayName }) => displayName)
+    const note = names.length > 0 ? `Uses ${names.join(' and ').toLowerCase()}` : null
+    return <RecipeRow summary={summary} note={note} onOpen={onOpenRecipe} />
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Text variant='caption' color='textMuted' aria-live='polite' style={styles.count}>
+        {formatCount(matches.length, 'recipe')} · {query.trim() ? 'Best match first' : SORT_TITLES[sortOrder]}
+      </Text>
+      {hasFilters && <Button variant='link' title='Clear filters' onPress={() => search.clearFilters()} />}
+    </View>
+  )
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID='search-results'
+      data={matches}
+      keyExtractor={summary => summary.id}
+      renderItem={renderRow}
+      ListHeaderComponent={matches.length > 0 ? header : null}
+      ListEmptyComponent={NoResults}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode='on-drag'
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={{ paddingBottom }}
+    />
+  )
+})
+
+const NoResults = observer(function NoResults() {
+  const { recipes, search } = useStore()
+  if (recipes.summaries.length === 0) {
+    return (
+      <EmptyState
+        illustrationId='cooking-pot'
+        tint='red'
+        message='Add a recipe, and find it here by name, ingredient or season.'
+      >
+        <AddRecipeButtons />
+      </EmptyState>
+    )
+  }
+
+  return (
+    <EmptyState icon='magnify' message='No recipes match — clear filters'>
+      {search.hasFilters ? (
+        <Button variant='secondary' title='Clear filters' onPress={() => search.clearFilters()} />
+      ) : (
+        <Button variant='secondary' title='Clear search' onPress={() => search.setQuery('')} />
+      )}
+    </EmptyState>
+  )
+})
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  count: { flexShrink: 1 },
+})
