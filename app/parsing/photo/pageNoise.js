@@ -18,7 +18,8 @@ export function isStrayMark(text) {
 export const isReceipt = lines =>
   lines.filter(line => PRICE_PATTERN.test(line)).length >= MIN_PRICE_COUNT && lines.some(line => SUM_PATTERN.test(line))
 
-function isRunningHead(text) {
+/** Returns whether `text` reads as the name of a book or a chapter with a page number. */
+export function isRunningHead(text) {
   const words = splitWords(text)
   const [firstWord] = words
   if (!PAGE_NUMBER_PATTERN.test(text) || !firstWord || words.length > MAX_RUNNING_HEAD_WORD_COUNT) return false
@@ -29,7 +30,6 @@ function isRunningHead(text) {
   return !startsRecipeLine && firstWord !== 'step' && !words.some(isFoodWord)
 }
 
-/** Removes the names of books and chapters that stand with a page number at the top or the foot of the page. */
 export function removeRunningHeads(boxes) {
   const isAtEdge = box =>
     [boxes[0], boxes.at(-1)].some(edgeBox => Math.abs(box.y - edgeBox.y) < MAX_EDGE_OFFSET_EM * box.em)

@@ -1,14 +1,17 @@
 import { getHeaderKind } from '../text/headers'
 
 import { readTextLines } from '../text/readTextLines'
+import { MIN_HEADING_FONT_SCALE } from '../text/roleEvidence'
 import { joinFactTables } from './factTables'
-import { findOrderedBlocks } from './geometry/blocks'
-import { createBoxes } from './geometry/boxes'
+import { findBlocks } from './geometry/blocks'
+import { addFontScales, createBoxes } from './geometry/boxes'
 import { mergeFragments } from './geometry/fragments'
 import { describeLayout } from './geometry/lineLayout'
+import { findBoxesAbove } from './geometry/neighbors'
+import { sortBlocks } from './geometry/readingOrder'
 import { isTallLine, rotateUpright } from './geometry/rotation'
 import { removeSkew } from './geometry/skew'
-import { isReceipt, isStrayMark, removeRunningHeads } from './pageNoise'
+import { isReceipt, isRunningHead, isStrayMark, removeRunningHeads } from './pageNoise'
 import { joinQuantityTables } from './quantityTables'
 import { repairBullet, repairCharacters } from './repairCharacters'
 
@@ -25,14 +28,23 @@ export function getFramedLines(page) {
   return framedLines.length > MIN_FRAMED_RATIO * lines.length ? framedLines : null
 }
 
-const startsSection = box => ['ingredients', 'steps'].includes(getHeaderKind(box.text))
+function findSectionStarts(boxes) {
+  const isLarge = box => box.fontScale >= MIN_HEADING_FONT_SCALE
+  const isHeading = box => isLarge(box) && /^\p{Lu}/u.test(box.text) && !findBoxesAbove(boxes, box).some(isLarge)
+  return new Set(boxes.filter(box => isHeading(box) || ['ingredients', 'steps'].includes(getHeaderKind(box.text))))
+}
 
 function readLayout(framedLines) {
   const horizontalLines = rotateUpright(framedLines).filter(line => !isTallLine(line))
   const straightBoxes = removeSkew(createBoxes(horizontalLines))
   const joinedBoxes = mergeFragments(joinQuantityTables(joinFactTables(straightBoxes)))
-  const boxes = removeRunningHeads(joinedBoxes.filter(box => box.amountCell || !isStrayMark(box.text)))
-  return describeLayout(findOrderedBlocks(boxes, startsSection))
+  const boxes = addFontScales(removeRunningHeads(joinedBoxes.filter(box => box.amountCell || !isStrayMark(box.text))))
+  return describeLayout(sortBlocks(findBlocks(boxes, findSectionStarts(boxes))).map(block => block.boxes))
+}
+
+function readUnframedLines(texts) {
+  const isAtEdge = index => index === 0 || index === texts.length - 1
+  return readTextLines(texts.filter((text, index) => !(isAtEdge(index) && isRunningHead(text))).join('\n'))
 }
 
 /** Turns a recognized `page` into source lines (see ../text/createLine.js) in reading order. */
@@ -40,7 +52,7 @@ export function readPageLines(page, pageIndex) {
   if (isReceipt(page.lines)) return []
 
   const framedLines = getFramedLines(page)
-  const sourceLines = framedLines ? readLayout(framedLines) : readTextLines(page.lines.join('\n'))
+  const sourceLines = framedLines ? readLayout(framedLines) : readUnframedLines(page.lines)
   return sourceLines.map((line, index) => ({
     ...line,
     text: repairCharacters(line.text),

@@ -8,7 +8,8 @@ const DOUBTFUL = 'amount-doubtful'
 const MISSING = 'amount-missing'
 
 // Fractions whose slash recognition drops: "14" for ¼.
-const SLASHLESS_FRACTION = '(12|14|34|13|23|18)'
+const SLASHLESS_FRACTIONS = ['12', '14', '34', '13', '23', '18']
+const SLASHLESS_FRACTION = `(${SLASHLESS_FRACTIONS.join('|')})`
 const FRACTIONAL_UNIT = '(?:cup|c\\.|tsp|teaspoon|tablespoon|pound|pint|quart|stick)(?![a-z])'
 const FRACTIONAL_UNITS = '(?:cups?|tsps?|teaspoons?|tbsps?|tablespoons?|pounds?|lbs?)\\b'
 const FRACTION_SHAPE = "[%¥VY\\\\/'‘’]"
@@ -45,16 +46,15 @@ const MAX_PLAUSIBLE_COUNT = 50
 const SINGULAR_AFTER_PLURAL_PATTERN = /^(?:[24]|\d\d) ?(?:cup|teaspoon|tablespoon|pound) /i
 const PLURAL_AFTER_ONE_PATTERN = /^1 ?(?:cups|teaspoons|tablespoons|pounds|ounces)\b/i
 const SPLIT_NUMBER_PATTERN = /^\d \d \p{L}/u
+const MISREAD_MEASURE_PATTERN = new RegExp(` (?:${FRACTION_SHAPE}|y) ?${FRACTIONAL_UNITS}`)
 const MIN_DISAGREEING_COUNT = 4
 
-function isSingularFood(name) {
+function disagreesWithCount(name, quantity) {
   const words = splitWords(name ?? '')
-  return (
-    words.length > 0 &&
-    isFoodWord(words.at(-1)) &&
-    !words.some(word => word.endsWith('s')) &&
-    pluralizeWord(words.at(-1)) !== words.at(-1)
-  )
+  if (quantity < MIN_DISAGREEING_COUNT || words.length === 0 || words.some(word => word.endsWith('s'))) return false
+
+  const isCountableFood = isFoodWord(words.at(-1)) && pluralizeWord(words.at(-1)) !== words.at(-1)
+  return isCountableFood || SLASHLESS_FRACTIONS.includes(String(quantity))
 }
 
 function isImplausible(text, { quantity, unit, name }) {
@@ -63,13 +63,14 @@ function isImplausible(text, { quantity, unit, name }) {
     [SINGULAR_AFTER_PLURAL_PATTERN, PLURAL_AFTER_ONE_PATTERN, SPLIT_NUMBER_PATTERN].some(pattern => pattern.test(text))
   )
     return true
-  return !unit && quantity >= MIN_DISAGREEING_COUNT && isSingularFood(name)
+  return !unit && disagreesWithCount(name, quantity)
 }
 
 function isAmountLost(row) {
   const words = splitWords(row.text)
   const unit = parseUnit(words[0] ?? '') ?? (isFoodWord(words[0] ?? '') ? null : parseUnit(words[1] ?? ''))
   if (unit && words.length > 1) return !SELF_COUNTING_UNITS.has(unit)
+  if (MISREAD_MEASURE_PATTERN.test(row.text)) return true
   if (countWords(words, STAPLES) > 0) return false
 
   const startsWithStrayMark = /^\S{1,2} /.test(row.text) && !/^an? /i.test(row.text) && words.some(isFoodWord)

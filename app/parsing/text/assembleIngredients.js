@@ -1,7 +1,7 @@
 import { hasMarker, startsBlock } from './createLine'
 import { sumEvidence } from './evidence'
 import { joinWrappedText, splitIntoRuns } from './sequences'
-import { CONNECTIVES, isFoodWord, REMARKS, STAPLES } from './vocabulary'
+import { CONNECTIVES, isCompoundFood, isFoodWord, REMARKS, STAPLES } from './vocabulary'
 
 const MIN_INDENT_EM = 0.45
 const MAX_ROW_LINE_COUNT = 6
@@ -50,6 +50,7 @@ const WRAP_EVIDENCE = [
   ],
   [1.5, line => !line.startsWithAmount && !line.hasFood],
   [1, line => line.startsLowercase && REMARKS.has(line.words[0])],
+  [1.5, line => REMARKS.has(line.words[0]) && !line.hasFood && !line.startsWithAmount],
   [1.5, (line, row) => row[0].startsWithAmount && !row.some(rowLine => rowLine.hasFood)],
   [1.5, (line, row, list) => list.isBulleted && row[0].hasBullet],
   [-3, line => line.startsWithAmount],
@@ -59,7 +60,12 @@ const WRAP_EVIDENCE = [
   [-1.5, (line, row) => STAPLES.has(line.words[0]) && line.hasFood && isComplete(row)],
   [1, (line, row) => line.followsFullLine && !isComplete(row)],
   [0.75, line => line.followsFullLine && line.startsLowercase && line.words.length === 1],
-  [-1.5, (line, row) => line.startsUppercase && !isIndented(line, row)],
+  [-1.5, (line, row) => line.startsUppercase && !isIndented(line, row) && !row.at(-1).isOpenEnded],
+  [
+    2.5,
+    (line, row) =>
+      line.followsFullLine && !line.startsWithAmount && isCompoundFood(row.at(-1).words.at(-1), line.words[0]),
+  ],
   [4, (line, row) => line.followsFullLine && TRAILING_AMOUNT_PATTERN.test(row.at(-1).text)],
   [3, line => /^\([^()]*\)$/.test(line.text)],
   [2, (line, row) => row.length === 1 && row[0].startsWithMeasure && row[0].words.length === 1],
@@ -78,28 +84,25 @@ function continuesRow(line, row, list) {
 }
 
 /** A heading without a colon or "For the" is known by its style, and by the amounts that follow it. */
+function isPlainHeading(row, nextLine, list) {
+  const [line] = row
+  const isSetApart = line.breakBefore === 'paragraph' && line.startsUppercase && !nextLine.breakBefore && !list.isSpaced
+  const isOutsideList = list.isBulleted && nextLine.hasBullet && (line.breakBefore || line === list.firstLine)
+  const readsAsIngredient = line.startsWithUnit || line.words.some(word => STAPLES.has(word) || REMARKS.has(word))
+  const isShort = row.length === 1 && line.words.length <= MAX_SUBHEADING_WORD_COUNT
+  return (isSetApart || isOutsideList) && isShort && !readsAsIngredient && nextLine.startsWithAmount
+}
+
 function getSubheading(row, nextRow, list) {
   const [line] = row
   if (line.sectionTitle && row.length === 1 && !line.amountCell && !(line.hasBullet && !nextRow))
     return line.sectionTitle
-  if (
-    !nextRow ||
-    row.some(rowLine => rowLine.startsWithAmount) ||
-    line.hasBullet ||
-    /[,\d]/.test(line.text.slice(0, 3))
-  )
-    return null
+
+  const text = joinRow(row, 'text')
+  if (!nextRow || line.hasBullet || /\p{N}/u.test(text)) return null
 
   const isEmphasized = (line.isAllCapitals && !nextRow[0].isAllCapitals) || line.isMarkdownHeading
-  const isSetApart = line.breakBefore === 'paragraph' && line.startsUppercase && !nextRow[0].breakBefore
-  const isOutsideList = list.isBulleted && nextRow[0].hasBullet && (line.breakBefore || line === list.firstLine)
-  const isPlainHeading =
-    (isSetApart || isOutsideList) &&
-    line.words.length <= MAX_SUBHEADING_WORD_COUNT &&
-    !line.words.some(word => STAPLES.has(word))
-  return isEmphasized || (isPlainHeading && nextRow[0].startsWithAmount)
-    ? joinWrappedText(row.map(({ text }) => text))
-    : null
+  return isEmphasized || isPlainHeading(row, nextRow[0], list) ? text : null
 }
 
 function joinRow(row, key) {
@@ -110,9 +113,11 @@ function joinRow(row, key) {
 
 /** Joins wrapped `lines` into [{ text, sourceText, sectionTitle, isTableRow }], one for each ingredient. */
 export function assembleIngredients(lines) {
+  const isCommon = test => lines.filter(test).length >= MIN_MARKED_RATIO * lines.length
   const list = {
     firstLine: lines[0],
-    isBulleted: lines.filter(line => line.hasBullet).length >= MIN_MARKED_RATIO * lines.length,
+    isBulleted: isCommon(line => line.hasBullet),
+    isSpaced: isCommon(line => line.breakBefore === 'paragraph'),
   }
   const rows = splitIntoRuns(lines, (line, row) => !continuesRow(line, row, list))
 

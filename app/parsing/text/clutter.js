@@ -12,7 +12,7 @@ const CLUTTER_PATTERNS = [
   /^\W*(?:recipe )?(?:continue[ds] (?:overleaf|on|from|over|opposite)|continued\W*$|turn (?:over|the page)\W*$|p\.?t\.?o\W*$)/,
   /^[^=]{1,16}= ?\w[^=]*[;,] ?[^=]{1,16}=|^\d \w+ ?= ?\d/,
   /\d\)? (?:reviews?|ratings?|votes?|comments?)\b|^[★☆]|^(?:#\w+ ?){2,}$/,
-  /^(?:author|course|cuisine|category|keywords?|level|difficulty|diet|show|episode|source|tags|photo|published|updated) ?:/,
+  /^(?:author|course|cuisine|category|keywords?|level|difficulty|diet|show|episode|source|tags|photo|published|updated) ?(?::|$)/,
   /\brecipe (?:courtesy of|by)\b|^(?:adapted from|photograph(?:y|s|ed)? by)\b|^by \w+ \w+(?:$| published| \|)/,
   /\b(?:rate this recipe|did you make this recipe|tag us|follow us|scan the qr|subscribe (?:to|now|today))\b/,
   new RegExp(`^\\W*(?:(?:${BUTTON_WORDS.replace(/\s/g, '')})(?:\\W+|$))+$`),

@@ -1,7 +1,16 @@
 import { parseUnit } from '../ingredient/parseUnit'
 import { getHeaderKind, parseSectionTitle } from './headers'
 import { removeBullet, splitStepNumber } from './listMarkers'
-import { CONNECTIVES, FINAL_VERBS, isFoodWord, LEAD_INS, splitWords, TIME_UNITS, VERBS } from './vocabulary'
+import {
+  CONNECTIVES,
+  FINAL_VERBS,
+  isFoodWord,
+  isKnownWord,
+  LEAD_INS,
+  splitWords,
+  TIME_UNITS,
+  VERBS,
+} from './vocabulary'
 
 const MAX_LEADING_WORD_COUNT = 2
 const AMOUNT_START_PATTERN = /^[~(]?\p{N}/u
@@ -18,10 +27,13 @@ const DEFAULT_LAYOUT = {
   pageIndex: 0,
 }
 
-/** "Slice the leek" is an instruction; "Slice of bread", "Pound cake" and "Roast chicken" are not. */
+/** "Slice the leek"  is an instruction and "Slice of bread" is not. */
 function isInstruction(words) {
   if (LEAD_INS.has(words[0])) return words.length > 3
-  return VERBS.has(words[0]) && words[1] !== 'of'
+  if (words[0]?.endsWith('ly') && VERBS.has(words[1]) && words[1] !== 'cut') return true
+  if (VERBS.has(words[0])) return words[1] !== 'of'
+  // "Char the tortillas" starts with a verb that the vocabulary lacks.
+  return words[1] === 'the' && words[0].length > 3 && !isKnownWord(words[0])
 }
 
 // "2 Stir well" is a step and "2 Eggs" is not, so a number without punctuation needs a verb or a sentence after it.

@@ -22,7 +22,7 @@ export const HEADER_WORDS = {
       special equipment, utensils, tools, cooking tools, wine pairing, allergens, comments`),
     sectionPrefixes: splitList('for the, for, to serve, to garnish, to finish, to decorate, to make the, to assemble'),
     components: splitList(`sauce, topping, toppings, filling, dough, pastry, crust, base, batter, dressing, marinade,
-      glaze, frosting, icing, garnish, garnishes, crumble, streusel, ganache, cake, sponge, salad, assembly, decoration,
+      glaze, frosting, icing, garnish, garnishes, crumble, streusel, ganache, drizzle, buttercream, cake, sponge, salad, assembly, decoration,
       coating, stuffing, rub, brine, dry ingredients, wet ingredients, optional, optional toppings, pantry items,
       from your pantry, what you need at home`),
   },

@@ -9,6 +9,7 @@ const MAX_SECTION_TITLE_WORD_COUNT = 7
 const QUALIFIER_PATTERN =
   /\s*(?:\(.*|\b(?:for|pour|fur|para|per|voor|serves|makes) \d.*|\b(?:per|par|pro|por) (?:serving|por|rac).*|\b1x ?2x.*)$/
 const DECORATION_PATTERN = /^[^\p{L}\d]+|[^\p{L}\d)]+$/gu
+const AMOUNT_OR_VALUE_PATTERN = /^\p{N}|\p{N} ?\p{L}|:/u
 const EMPHASIS_PATTERN = /^(?:#{1,6}\s.+|(\*\*|__|==+|--+).+\1:?|\[.+\])$/
 
 const getWords = key => Object.values(HEADER_WORDS).flatMap(table => table[key])
@@ -40,7 +41,7 @@ export function parseSectionTitle(line) {
   const title = text.replace(DECORATION_PATTERN, '')
   const titleWithoutRemark = title.replace(/\s*\(.*\)$/, '')
   const normalizedTitle = normalizeText(titleWithoutRemark)
-  if (!title || text.startsWith('(') || /[\p{N}:]/u.test(titleWithoutRemark)) return null
+  if (!title || text.startsWith('(') || AMOUNT_OR_VALUE_PATTERN.test(titleWithoutRemark)) return null
   if (normalizedTitle.split(/\s+/).length > MAX_SECTION_TITLE_WORD_COUNT) return null
 
   const isMarkedAsHeading = /:[*_\s]*$/.test(text) || EMPHASIS_PATTERN.test(text)

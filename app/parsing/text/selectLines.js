@@ -2,6 +2,7 @@ import { continuesSentence, startsBlock } from './createLine'
 import { splitIntoRuns } from './sequences'
 
 const MAX_LINES_PER_INSTRUCTION = 4
+const MAX_INTRODUCTION_LINE_COUNT = 8
 
 const isInstruction = line => (line.startsWithInstruction && !line.startsLowercase) || line.hasLaterInstruction
 const readsAsInstructions = run => run.filter(isInstruction).length * MAX_LINES_PER_INSTRUCTION >= run.length
@@ -23,8 +24,11 @@ function findRuns(lines) {
 /** Returns the lines of the ingredient list, without captions and stray names of foods. */
 function selectIngredientLines(runs) {
   const isIngredientRun = run => run?.[0].role === 'ingredient'
-  const isList = (run, index) =>
-    isIngredientRun(run) && (run.filter(isMeasured).length > 1 || runs[index - 1]?.at(-1).headerKind === 'ingredients')
+  const countMeasured = run => (isIngredientRun(run) ? run.filter(isMeasured).length : 0)
+  const isList = (run, index) => {
+    const followsHeader = isIngredientRun(run) && runs[index - 1]?.at(-1).headerKind === 'ingredients'
+    return followsHeader || countMeasured(run) > (countMeasured(runs[index + 1]) > 0 ? 0 : 1)
+  }
   if (!runs.some(isList)) return runs.filter(isIngredientRun).flat()
 
   const selectedRuns = []
@@ -62,7 +66,13 @@ function findIntroduction(stepLines, ingredientLines) {
   const instructionIndex = stepLines.findIndex(
     line => isInstruction(line) || isMarkedAsSteps([line]) || /\d/.test(line.text),
   )
-  if (instructionIndex <= 0 || isBelowIngredients || !stepLines[instructionIndex - 1].endsSentence) return []
+  if (
+    instructionIndex <= 0 ||
+    instructionIndex > MAX_INTRODUCTION_LINE_COUNT ||
+    isBelowIngredients ||
+    !stepLines[instructionIndex - 1].endsSentence
+  )
+    return []
   return stepLines.slice(0, instructionIndex)
 }
 

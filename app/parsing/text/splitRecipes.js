@@ -12,7 +12,8 @@ function isHeading(line, previousLine, titleFontScale) {
 
   const isLarge = line.fontScale >= Math.max(MIN_HEADING_FONT_SCALE, titleFontScale * MIN_FONT_SCALE_RATIO)
   if (isLarge) return line.breakBefore !== null
-  return (line.isRecipeHeading || line.precedesFacts) && previousLine.role !== 'ingredient'
+  if (previousLine.role === 'ingredient') return false
+  return line.isRecipeHeading || (line.precedesFacts && (line.isAllCapitals || previousLine.role !== 'other'))
 }
 
 function startsWithIngredients(lines) {

@@ -26,13 +26,16 @@ export const FACT_LABEL_WORDS = createFactWordSet(
   ...['servingsLabels', 'yieldLabels', 'prepMin', 'cookMin', 'restMin', 'totalMin', 'timeNouns'],
 )
 
+const CATALOGUE_NAMES = INGREDIENTS.flatMap(({ name, aliases }) => [name, ...aliases]).map(splitWords)
 // The last word of a catalogue name is its noun: the "oil" of "extra virgin olive oil".
-const catalogueNouns = INGREDIENTS.flatMap(({ name, aliases }) => [name, ...aliases]).map(name =>
-  splitWords(name).at(-1),
-)
-const FOODS = new Set([...createWordSet('foods'), ...catalogueNouns])
+const FOODS = new Set([...createWordSet('foods'), ...CATALOGUE_NAMES.map(words => words.at(-1))])
+const COMPOUND_FOODS = new Set(CATALOGUE_NAMES.map(words => words.slice(-2).join(' ')))
 
 export const isFoodWord = word => FOODS.has(word) || FOODS.has(singularizeWord(word))
+
+/** Returns whether two words name one food, as "vanilla" and "extract" do. */
+export const isCompoundFood = (firstWord, secondWord) =>
+  COMPOUND_FOODS.has(`${firstWord} ${singularizeWord(secondWord ?? '')}`)
 
 const COMMON_WORD_SETS = [
   VERBS,

@@ -6,7 +6,7 @@
 export const VOCABULARY_WORDS = {
   english: {
     verbs: `add adjust allow arrange assemble bake baste beat blanch blend blitz boil braise break bring broil brush
-      carve check chill chop churn clean coat combine continue cook cool core cover crack crumble crush cut decorate
+      carve char check chill chop churn clean coat combine continue cook cool core cover crack crumble crush cut decorate
       deglaze defrost dice dip discard dissolve divide dollop drain dredge drizzle drop dry dump dust empty enjoy
       fill finish flatten flip fluff fold form freeze fry garnish get give grate grease grill grind halve heat
       increase insert keep knead ladle lay layer leave let lift line lower make marinate mash massage measure melt

@@ -1,16 +1,17 @@
-import { findMinimum, getMedian } from './boxes'
+import { findBoxesInRange, getMedian, getOverlap, getWidth } from './boxes'
 import { findBoxesAbove, findBoxesBelow } from './neighbors'
 
 // Perspective and stray marks make neighbouring blocks overlap a little.
 const OVERLAP_TOLERANCE_EM = 0.4
-// A wider band of white space, such as a row of photos, ends the columns above it.
-const MIN_BAND_GAP_EM = 6
+const MIN_COLUMN_WIDTH_EM = 5
+const MAX_COLUMN_DISTANCE_EM = 10
 
-function createBlock(boxes) {
+function createBlock(boxes, startsSection) {
   const em = getMedian(boxes.map(box => box.em))
   const tolerance = OVERLAP_TOLERANCE_EM * em
   return {
     boxes,
+    startsSection,
     em,
     left: Math.min(...boxes.map(box => box.left)) + tolerance,
     right: Math.max(...boxes.map(box => box.right)) - tolerance,
@@ -19,66 +20,36 @@ function createBlock(boxes) {
   }
 }
 
-/** Groups `boxes` into runs of lines that each lie directly below the last, and below no other. */
-function findBlocks(boxes, startsBlock) {
-  const runsByLastBox = new Map()
-  for (const box of boxes) {
-    const upperBoxes = findBoxesAbove(boxes, box)
-    const lowerBoxes = upperBoxes.length === 1 ? findBoxesBelow(boxes, upperBoxes[0]) : []
-    const isLinked = lowerBoxes.length === 1 && lowerBoxes[0] === box && !startsBlock(box)
-    const run = isLinked ? runsByLastBox.get(upperBoxes[0]) : []
-    if (isLinked) runsByLastBox.delete(upperBoxes[0])
-    run.push(box)
-    runsByLastBox.set(box, run)
-  }
-  return Array.from(runsByLastBox.values(), createBlock)
+/** Returns whether `box` reaches under a column to the right of `upperBox` that ended a few lines above. */
+function spansEndedColumn(boxes, box, upperBox) {
+  if (/^\p{Ll}/u.test(box.text) || box.right < upperBox.right + MIN_COLUMN_WIDTH_EM * box.em) return false
+  const overhang = { left: upperBox.right, right: box.right }
+  const boxesAbove = findBoxesInRange(boxes, box.y - MAX_COLUMN_DISTANCE_EM * box.em, upperBox.y)
+  const nearestBox = boxesAbove.findLast(
+    other => getOverlap(other, overhang) > 0 && other.right > box.left + getWidth(box) / 2,
+  )
+  return nearestBox !== undefined && nearestBox.left > upperBox.right
 }
 
-/** Returns [{ gap, before, after }] for each line across the axis from `start` to `end` that crosses no block. */
-function findCuts(blocks, start, end) {
-  const sortedBlocks = [...blocks].sort((first, second) => first[start] - second[start])
-  const cuts = []
-  let reach = sortedBlocks[0][end]
-  sortedBlocks.forEach((block, index) => {
-    const gap = (block[start] - reach) / block.em
-    if (index > 0 && gap > 0) cuts.push({ gap, before: sortedBlocks.slice(0, index), after: sortedBlocks.slice(index) })
-    reach = Math.max(reach, block[end])
-  })
-  return cuts
-}
-
-const hasColumns = blocks => findCuts(blocks, 'left', 'right').length > 0
-
-// Where no line separates the blocks, the first is the leftmost of those with nothing above them.
-function splitOffFirstBlock(blocks) {
-  const isAbove = (upper, lower) => upper.top < lower.top && upper.left < lower.right && lower.left < upper.right
-  const topBlocks = blocks.filter(block => !blocks.some(other => isAbove(other, block)))
-  const firstBlock = findMinimum(topBlocks, block => block.left)
-  return { before: [firstBlock], after: blocks.filter(block => block !== firstBlock) }
-}
-
-function chooseCut(blocks, startsSection) {
-  const rowCuts = findCuts(blocks, 'top', 'bottom')
-  const [columnCut] = findCuts(blocks, 'left', 'right')
-  const sectionCut = rowCuts.find(cut => cut.gap > MIN_BAND_GAP_EM || startsSection(cut.after[0].boxes[0]))
-  if (columnCut) return sectionCut ?? columnCut
-
-  // Removing the spanning blocks from the ends first keeps the columns between them whole.
-  const isSpanning = group => group.length === 1 || !hasColumns(group)
-  const topCut = rowCuts.find(cut => isSpanning(cut.before))
-  return topCut ?? rowCuts[rowCuts.length - 1] ?? splitOffFirstBlock(blocks)
-}
-
-function sortBlocks(blocks, startsSection) {
-  if (blocks.length <= 1) return blocks
-  const { before, after } = chooseCut(blocks, startsSection)
-  return [...sortBlocks(before, startsSection), ...sortBlocks(after, startsSection)]
+function findUpperLink(boxes, box) {
+  const upperBoxes = findBoxesAbove(boxes, box)
+  const lowerBoxes = upperBoxes.length === 1 ? findBoxesBelow(boxes, upperBoxes[0]) : []
+  const isMutual = lowerBoxes.length === 1 && lowerBoxes[0] === box
+  return isMutual && !spansEndedColumn(boxes, box, upperBoxes[0]) ? upperBoxes[0] : null
 }
 
 /**
- * Returns the blocks of text, each an array of boxes, in reading order (a recursive XY-cut).
- * A box for which `startsSection(box)` holds comes after all columns that end above it.
+ * Groups `boxes` into blocks: runs of lines that each lie directly below the last, and below no other.
+ * Each box in the Set `sectionStarts` starts a block.
  */
-export function findOrderedBlocks(boxes, startsSection) {
-  return sortBlocks(findBlocks(boxes, startsSection), startsSection).map(block => block.boxes)
+export function findBlocks(boxes, sectionStarts) {
+  const runsByLastBox = new Map()
+  for (const box of boxes) {
+    const upperBox = sectionStarts.has(box) ? null : findUpperLink(boxes, box)
+    const run = runsByLastBox.get(upperBox) ?? []
+    run.push(box)
+    runsByLastBox.delete(upperBox)
+    runsByLastBox.set(box, run)
+  }
+  return Array.from(runsByLastBox.values(), run => createBlock(run, sectionStarts.has(run[0])))
 }

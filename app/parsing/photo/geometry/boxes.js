@@ -4,6 +4,9 @@
 // Engines pad line heights differently and skew inflates them, so the font size is taken from the character width.
 const EM_PER_CHARACTER = 2
 const MIN_MEASURABLE_LENGTH = 5
+const CAPITALS_WIDTH_RATIO = 1.2
+// On a curled page the height of a frame says less about the font size than its width does.
+const HEIGHT_WEIGHT = 0.3
 
 export function getQuantile(values, ratio) {
   const sortedValues = [...values].sort((first, second) => first - second)
@@ -35,6 +38,17 @@ export function createBoxes(lines) {
   }))
   const medianEm = getMedian(boxes.filter(isMeasurable).map(box => box.em))
   return sortTopDown(boxes.map(box => (isMeasurable(box) ? box : { ...box, em: medianEm ?? box.height })))
+}
+
+function measureFontSize(box) {
+  const em = box.text === box.text.toUpperCase() ? box.em / CAPITALS_WIDTH_RATIO : box.em
+  return em ** (1 - HEIGHT_WEIGHT) * box.height ** HEIGHT_WEIGHT
+}
+
+/** Adds to each box its `fontScale`: its font size relative to the body text. */
+export function addFontScales(boxes) {
+  const bodySize = getMedian(boxes.filter(isMeasurable).map(measureFontSize))
+  return boxes.map(box => ({ ...box, fontScale: bodySize ? measureFontSize(box) / bodySize : 1 }))
 }
 
 /** Returns the boxes from `minY` to `maxY`. `boxes` must be sorted top down. */

@@ -1,4 +1,4 @@
-import { getCenterX, getMedian, getOverlap, getQuantile, getWidth, isMeasurable } from './boxes'
+import { getCenterX, getOverlap, getQuantile, getWidth } from './boxes'
 
 // The number of lines on each side that a line is compared with. Perspective changes sizes along a page.
 const WINDOW_RADIUS = 6
@@ -7,16 +7,8 @@ const MAX_TIGHT_PITCH_RATIO = 0.86
 const WRAP_TOLERANCE_CHARACTERS = 3
 const MAX_ALIGNMENT_ERROR_EM = 0.5
 const MAX_INDENT_EM = 2
-const CAPITALS_WIDTH_RATIO = 1.2
-// On a curled page the height of a frame says less about the font size than its width does.
-const HEIGHT_WEIGHT = 0.3
 
 const getWindow = (items, index) => items.slice(Math.max(0, index - WINDOW_RADIUS), index + WINDOW_RADIUS + 1)
-
-function measureFontSize(box) {
-  const em = box.text === box.text.toUpperCase() ? box.em / CAPITALS_WIDTH_RATIO : box.em
-  return em ** (1 - HEIGHT_WEIGHT) * box.height ** HEIGHT_WEIGHT
-}
 
 /** Returns whether `boxes` are centred or aligned on the right, so that a shift of the left edge is no indent. */
 function hasRaggedLeftEdge(boxes) {
@@ -61,13 +53,12 @@ function describeBlockLine(block, pitches, index) {
 
 /** Turns ordered `blocks` into the source lines that ../../text/createLine.js describes. */
 export function describeLayout(blocks) {
-  const bodySize = getMedian(blocks.flat().filter(isMeasurable).map(measureFontSize))
   return blocks.flatMap((block, blockIndex) => {
     const pitches = block.slice(1).map((box, index) => box.y - block[index].y)
     return block.map((box, index) => ({
       text: box.text,
       amountCell: box.amountCell,
-      fontScale: bodySize ? measureFontSize(box) / bodySize : 1,
+      fontScale: box.fontScale,
       ...(index === 0
         ? describeBlockStart(box, blocks[blockIndex - 1]?.at(-1))
         : describeBlockLine(block, pitches, index)),

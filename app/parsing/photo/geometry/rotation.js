@@ -1,9 +1,12 @@
-import { createBoxes, isMeasurable } from './boxes'
+import { addFontScales, createBoxes, findMinimum, isMeasurable } from './boxes'
 import { findBoxesBelow } from './neighbors'
 
 const MAX_ALIGNMENT_ERROR_EM = 0.5
 // Most pages are upright, so turning one over takes a clear majority.
 const MIN_UPSIDE_DOWN_VOTE_COUNT = 3
+const SENTENCE_VOTE_WEIGHT = 2
+const TITLE_VOTE_WEIGHT = 4
+const MIN_TITLE_FONT_SCALE = 1.5
 const SENTENCE_TAIL_PATTERN = /^\p{Ll}.*[.!]$/u
 const OPEN_LINE_PATTERN = /[\p{Ll},]$/u
 
@@ -24,16 +27,27 @@ const isWrappedSentence = (first, second) =>
 function countUprightVotes(upperBox, lowerBox) {
   const isAligned = edge => Math.abs(upperBox[edge] - lowerBox[edge]) < MAX_ALIGNMENT_ERROR_EM * upperBox.em
   const alignmentVote = Number(isAligned('left')) - Number(isAligned('right'))
-  return alignmentVote + Number(isWrappedSentence(upperBox, lowerBox)) - Number(isWrappedSentence(lowerBox, upperBox))
+  const sentenceVote = Number(isWrappedSentence(upperBox, lowerBox)) - Number(isWrappedSentence(lowerBox, upperBox))
+  return alignmentVote + SENTENCE_VOTE_WEIGHT * sentenceVote
+}
+
+// The largest line is usually the title, near the top.
+function countTitleVotes(boxes) {
+  const largestBox = findMinimum(boxes, box => -box.fontScale)
+  if (!largestBox || largestBox.fontScale < MIN_TITLE_FONT_SCALE) return 0
+  return boxes.indexOf(largestBox) < boxes.length / 2 ? TITLE_VOTE_WEIGHT : -TITLE_VOTE_WEIGHT
 }
 
 // Quantity columns are often aligned on the right, so only lines of words vote.
 function sumUprightVotes(lines) {
   const boxes = createBoxes(lines).filter(box => /\p{L}{3}/u.test(box.text) && !/^\d\S* \S+$/.test(box.text))
-  return boxes.reduce((voteCount, box) => {
-    const [lowerBox] = findBoxesBelow(boxes, box)
-    return lowerBox ? voteCount + countUprightVotes(box, lowerBox) : voteCount
-  }, 0)
+  return boxes.reduce(
+    (voteCount, box) => {
+      const [lowerBox] = findBoxesBelow(boxes, box)
+      return lowerBox ? voteCount + countUprightVotes(box, lowerBox) : voteCount
+    },
+    countTitleVotes(addFontScales(boxes)),
+  )
 }
 
 /** Returns whether the horizontal `lines` have the geometry of a page that is upside down. */
