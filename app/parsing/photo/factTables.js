@@ -4,6 +4,8 @@ import { getOverlap, getWidth } from './geometry/boxes'
 import { findBoxBeside, findBoxesAbove, findBoxesBelow } from './geometry/neighbors'
 
 const MAX_VALUE_GAP_EM = 35
+// A small error in the slope adds up across a wide table.
+const MAX_ROW_OFFSET_EM = 1
 const MAX_NUTRIENT_DISTANCE_EM = 4
 // These are also ingredients, so they are labels only near other nutrients.
 const AMBIGUOUS_LABEL_PATTERN = /^(?:salt|sugars?|sel|sucres?|sal|sale|salz|zucker|zout|suikers?)\b/i
@@ -50,7 +52,7 @@ function findLabels(boxes) {
 }
 
 function findValue(boxes, label, usedBoxes) {
-  const rightBox = findBoxBeside(boxes, label, 1)
+  const rightBox = findBoxBeside(boxes, label, 1, MAX_ROW_OFFSET_EM)
   const isNear = rightBox && -getOverlap(rightBox, label) < MAX_VALUE_GAP_EM * label.em
   if (isNear && YIELD_LABEL_PATTERN.test(label.text) && YIELD_VALUE_PATTERN.test(rightBox.text)) return rightBox
 

@@ -16,6 +16,7 @@ const MIN_CELL_COUNT = 2
 // The cell of a name that wraps lies between its two lines.
 const MAX_ROW_OFFSET_EM = 0.9
 const MIN_WRAPPED_OFFSET_EM = 0.3
+const MAX_WRAPPED_OFFSET_RATIO = 1.35
 const PERSON_COUNT_PATTERN = /^(\d{1,2}) ?p$/i
 const UNIT_SUFFIX_PATTERN = /\s*\((\p{L}+)(?:\)|\s+([^()]*)\))/u
 // Meal kits mark a name with footnote signs and allergen numbers.
@@ -92,7 +93,9 @@ function findEmptyRows(rows, textBoxes) {
 function findOtherNameLine(name, cell, emptyRows) {
   const offset = cell.y - name.y
   if (Math.abs(offset) < MIN_WRAPPED_OFFSET_EM * name.em) return undefined
-  return emptyRows.find(box => (box.y - cell.y) * offset > 0 && Math.abs(box.y - cell.y) < MAX_ROW_OFFSET_EM * name.em)
+  return emptyRows.find(
+    box => (box.y - cell.y) * offset > 0 && Math.abs(box.y - cell.y) < MAX_WRAPPED_OFFSET_RATIO * Math.abs(offset),
+  )
 }
 
 function joinNameLines(first, second) {

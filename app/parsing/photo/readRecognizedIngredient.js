@@ -53,7 +53,7 @@ function disagreesWithCount(name, quantity) {
   const words = splitWords(name ?? '')
   if (quantity < MIN_DISAGREEING_COUNT || words.length === 0 || words.some(word => word.endsWith('s'))) return false
 
-  const isCountableFood = isFoodWord(words.at(-1)) && pluralizeWord(words.at(-1)) !== words.at(-1)
+  const isCountableFood = words.length <= 2 && isFoodWord(words.at(-1)) && pluralizeWord(words.at(-1)) !== words.at(-1)
   return isCountableFood || SLASHLESS_FRACTIONS.includes(String(quantity))
 }
 
@@ -74,7 +74,9 @@ function isAmountLost(row) {
   if (countWords(words, STAPLES) > 0) return false
 
   const startsWithStrayMark = /^\S{1,2} /.test(row.text) && !/^an? /i.test(row.text) && words.some(isFoodWord)
-  return row.isTableRow || startsWithStrayMark || (SIZES.has(words[0]) && /^\p{Ll}/u.test(row.text))
+  return (
+    row.isTableRow || startsWithStrayMark || (SIZES.has(words[0]) && !words.includes('of') && /^\p{Ll}/u.test(row.text))
+  )
 }
 
 function getWarningCode(row, text, ingredient) {

@@ -18,15 +18,6 @@ const BARE_NUMBER_PATTERN = /^(\d{1,2}) ?(?=[*(]?\p{L})/u
 const SENTENCE_END_PATTERN = /[.!?…]["'”’)]?$/
 const SENTENCE_BOUNDARY_PATTERN = /[.!;:] (?=\p{L})/u
 
-const DEFAULT_LAYOUT = {
-  breakBefore: null,
-  indentEm: 0,
-  followsFullLine: false,
-  isTight: false,
-  fontScale: 1,
-  pageIndex: 0,
-}
-
 /** "Slice the leek"  is an instruction and "Slice of bread" is not. */
 function isInstruction(words) {
   if (LEAD_INS.has(words[0])) return words.length > 3
@@ -63,12 +54,12 @@ function splitMarkers(markedText) {
  * - `followsFullLine`: its first word would not have fitted on the line above
  * - `isTight`: it is closer to the line above than its neighbours are to theirs
  * - `fontScale`: its font size relative to the body text
+ * - `isMarkdownHeading`, `pageIndex`
  * - `amountCell`: its cell in a table's quantity column, null when that is empty
  * Letter case is evidence only when `hasMixedCase`, which describes the whole document.
  */
-export function createLine(sourceLine, hasMixedCase) {
-  const markers = splitMarkers(sourceLine.text)
-  const { text } = markers
+export function createLine(sourceLine, index, hasMixedCase) {
+  const { text, stepNumber, hasBullet } = splitMarkers(sourceLine.text)
   const words = splitWords(text)
   const startsWithAmount = AMOUNT_START_PATTERN.test(text) || Boolean(sourceLine.amountCell)
   const hasLeadingUnit = words.slice(0, MAX_LEADING_WORD_COUNT).some(word => word.length > 1 && parseUnit(word))
@@ -76,16 +67,24 @@ export function createLine(sourceLine, hasMixedCase) {
   const startsWithInstruction = !startsWithAmount && isInstruction(words)
   const laterSentences = text.split(SENTENCE_BOUNDARY_PATTERN).slice(1)
   return {
-    ...DEFAULT_LAYOUT,
-    ...sourceLine,
-    ...markers,
-    markedText: sourceLine.text,
+    index,
+    pageIndex: sourceLine.pageIndex ?? 0,
+    breakBefore: sourceLine.breakBefore ?? null,
+    indentEm: sourceLine.indentEm ?? 0,
+    followsFullLine: sourceLine.followsFullLine ?? false,
+    isTight: sourceLine.isTight ?? false,
+    fontScale: sourceLine.fontScale ?? 1,
+    isMarkdownHeading: sourceLine.isMarkdownHeading ?? false,
+    amountCell: sourceLine.amountCell,
+    text,
+    stepNumber,
+    hasBullet,
     sourceText: removeBullet(sourceLine.sourceText ?? text),
     words,
     headerKind: getHeaderKind(text),
     sectionTitle: parseSectionTitle(text),
     startsWithAmount,
-    startsWithMeasure: startsWithAmount ? hasLeadingUnit || Boolean(parseUnit(words[0] ?? '')) : false,
+    startsWithMeasure: startsWithAmount && (hasLeadingUnit || parseUnit(words[0] ?? '') !== null),
     startsWithUnit: !startsWithInstruction && hasLeadingUnit,
     startsLowercase,
     startsUppercase: hasMixedCase && /^\p{Lu}/u.test(text),

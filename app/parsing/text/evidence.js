@@ -2,5 +2,7 @@ const toCount = result => (typeof result === 'number' ? result : Number(Boolean(
 
 /** Adds up the weights of the `rules`, each [weight, test]. A test returns whether it holds, or how many times. */
 export function sumEvidence(rules, ...subjects) {
-  return rules.reduce((sum, [weight, test]) => sum + weight * toCount(test(...subjects)), 0)
+  let sum = 0
+  for (const [weight, test] of rules) sum += weight * toCount(test(...subjects))
+  return sum
 }

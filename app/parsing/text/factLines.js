@@ -11,6 +11,7 @@ import {
 } from './vocabulary'
 
 const MAX_FACT_LINE_LENGTH = 300
+const MAX_WORD_COUNT_WITHOUT_COLON = 20
 const MAX_OTHER_WORD_COUNT = 2
 const MIN_NUTRIENT_WORD_RATIO = 0.5
 const NUTRITION_FILLER_WORDS = new Set(['g', 'mg', 'kj', 'per', 'serving', 'total', 'which'])
@@ -26,8 +27,13 @@ const hasColonLabel = text =>
  * ("35 min", "Bake 20 minutes"), and null for any other line.
  */
 export function getFactCertainty(line) {
-  const hasLabel = countWords(line.words, FACT_LABEL_WORDS) > 0
-  if (!canStateFacts(line) || !(hasLabel || /\d/.test(line.text))) return null
+  const hasFactWord = line.words.some(word => FACT_LABEL_WORDS.has(word) || TIME_UNITS.has(word))
+  if (
+    !canStateFacts(line) ||
+    !hasFactWord ||
+    (line.words.length > MAX_WORD_COUNT_WITHOUT_COLON && !line.text.includes(':'))
+  )
+    return null
 
   const { remainingText, ...facts } = parseRecipeFacts(line.text)
   if (Object.keys(facts).length === 0) return null

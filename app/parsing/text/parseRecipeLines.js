@@ -42,7 +42,7 @@ const isComplete = lines => filterByRole(lines, 'ingredient').length > 0 && filt
 function createLines(sourceLines) {
   const hasMixedCase =
     sourceLines.some(({ text }) => /\p{Lu}/u.test(text)) && sourceLines.some(({ text }) => /\p{Ll}/u.test(text))
-  return splitInlineHeaders(sourceLines).map((sourceLine, index) => createLine({ ...sourceLine, index }, hasMixedCase))
+  return splitInlineHeaders(sourceLines).map((sourceLine, index) => createLine(sourceLine, index, hasMixedCase))
 }
 
 /**

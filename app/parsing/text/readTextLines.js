@@ -4,7 +4,7 @@ import { describeMarkdownStyle, isTableRule, removeMarkdown } from './markdown'
 import { splitIntoRuns } from './sequences'
 
 const LINE_BREAK_PATTERN = /\r\n?|[\n\u2028\u2029]/
-const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]|\ufe0f/g
+const INVISIBLE_PATTERN = /[\0\u00ad\u200b\u200e\u200f\u2060\ufeff]|\ufe0f(?=\u20e3)/g
 const KEYCAP_PATTERN = /\u20e3/g
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u
 const BARE_AMOUNT_PATTERN = /^\p{N}[\p{N}/ ]{0,5}$/u

@@ -16,9 +16,11 @@ function isHeading(line, previousLine, titleFontScale) {
   return line.isRecipeHeading || (line.precedesFacts && (line.isAllCapitals || previousLine.role !== 'other'))
 }
 
-function startsWithIngredients(lines) {
-  const firstListLine = lines.find(line => line.role === 'ingredient' || line.role === 'step')
-  return firstListLine?.role === 'ingredient' || lines.some(line => line.headerKind === 'ingredients')
+function hasIngredientsOnFirstPage(lines) {
+  const pageLines = lines.filter(line => line.pageIndex === lines[0].pageIndex)
+  return pageLines.some(
+    line => line.headerKind === 'ingredients' || (line.role === 'ingredient' && line.startsWithAmount && line.hasFood),
+  )
 }
 
 /**
@@ -36,7 +38,7 @@ export function splitRecipes(lines) {
   const recipes = splitIntoRuns(parts, (part, previousParts) => {
     hasSteps ||=
       hasRole(previousParts.at(-1), 'step') && (hasRole(previousParts.at(-1), 'ingredient') || hasRole(part, 'step'))
-    const startsRecipe = hasSteps && startsWithIngredients(part)
+    const startsRecipe = hasSteps && hasIngredientsOnFirstPage(part)
     if (startsRecipe) hasSteps = false
     return startsRecipe
   })

@@ -23,7 +23,7 @@ export const SIZES = createWordSet('sizes')
 export const TIME_UNITS = createFactWordSet('days', 'hours', 'minutes', 'seconds')
 export const NUTRIENT_WORDS = createFactWordSet('kcal', 'proteinG', 'carbsG', 'fatG', 'otherNutrients')
 export const FACT_LABEL_WORDS = createFactWordSet(
-  ...['servingsLabels', 'yieldLabels', 'prepMin', 'cookMin', 'restMin', 'totalMin', 'timeNouns'],
+  ...['servingsLabels', 'servingsNouns', 'yieldLabels', 'prepMin', 'cookMin', 'restMin', 'totalMin', 'timeNouns'],
 )
 
 const CATALOGUE_NAMES = INGREDIENTS.flatMap(({ name, aliases }) => [name, ...aliases]).map(splitWords)

@@ -3,7 +3,7 @@ import { findBoxesBelow } from './neighbors'
 
 const MAX_ALIGNMENT_ERROR_EM = 0.5
 // Most pages are upright, so turning one over takes a clear majority.
-const MIN_UPSIDE_DOWN_VOTE_COUNT = 3
+const MIN_UPSIDE_DOWN_VOTE_COUNT = 4
 const SENTENCE_VOTE_WEIGHT = 2
 const TITLE_VOTE_WEIGHT = 4
 const MIN_TITLE_FONT_SCALE = 1.5
@@ -31,9 +31,12 @@ function countUprightVotes(upperBox, lowerBox) {
   return alignmentVote + SENTENCE_VOTE_WEIGHT * sentenceVote
 }
 
-// The largest line is usually the title, near the top.
+// The largest line of several words is usually the title, near the top. A single word is often a logo.
 function countTitleVotes(boxes) {
-  const largestBox = findMinimum(boxes, box => -box.fontScale)
+  const largestBox = findMinimum(
+    boxes.filter(box => box.text.includes(' ')),
+    box => -box.fontScale,
+  )
   if (!largestBox || largestBox.fontScale < MIN_TITLE_FONT_SCALE) return 0
   return boxes.indexOf(largestBox) < boxes.length / 2 ? TITLE_VOTE_WEIGHT : -TITLE_VOTE_WEIGHT
 }
