@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx'
+import { action, makeObservable, observable } from 'mobx'
 
 import { mergeReparsedItems } from '../../domain/mergeReparsedItems'
 import { moveItem } from '../../domain/moveItem'
@@ -10,7 +10,15 @@ export class ItemList {
 
   constructor(items) {
     this.items = items
-    makeAutoObservable(this)
+    makeObservable(this, {
+      items: observable,
+      insert: action,
+      update: action,
+      move: action,
+      remove: action,
+      confirmAll: action,
+      mergeParsedItems: action,
+    })
   }
 
   /** Inserts `newItems` after `previousItem`, by default at the end. */

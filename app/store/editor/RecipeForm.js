@@ -1,4 +1,4 @@
-import { makeAutoObservable, toJS } from 'mobx'
+import { action, computed, makeObservable, observable, toJS } from 'mobx'
 
 import { MAX_PASTED_TEXT_LENGTH } from '../../domain/limits'
 import { validateRecipeContent } from '../../domain/recipeSchema'
@@ -45,7 +45,24 @@ export class RecipeForm {
     this.steps = new ItemList(steps)
     this.editedFieldNames = new Set(editedFieldNames)
     this.#createId = createId
-    makeAutoObservable(this, { autoFocusId: false })
+    makeObservable(this, {
+      fields: observable,
+      editedFieldNames: observable,
+      errors: observable,
+      activeIds: observable,
+      hasUnconfirmedRows: computed,
+      setField: action,
+      setActiveItem: action,
+      addIngredient: action,
+      addSection: action,
+      addStep: action,
+      removeItem: action,
+      updateIngredient: action,
+      finishIngredient: action,
+      updateStep: action,
+      mergeParsedRecipe: action,
+      validate: action,
+    })
   }
 
   get hasUnconfirmedRows() {
