@@ -12,3 +12,9 @@ export const selectShoppingItems = connection => shoppingItemTable.selectRows(co
 export const upsertShoppingItems = shoppingItemTable.upsertRows
 
 export const deleteShoppingItems = shoppingItemTable.deleteRows
+
+export const updateShoppingItemsChecked = (connection, itemIds, checked) =>
+  connection.execute('UPDATE shoppingItem SET checked = ? WHERE id IN (SELECT value FROM json_each(?))', [
+    Number(checked),
+    JSON.stringify(itemIds),
+  ])

@@ -13,4 +13,5 @@ export const LIBRARIES = {
   empty: [],
   demo: DEMO_RECIPES,
   stress: [...DEMO_RECIPES, ...STRESS_RECIPES],
+  shopping: DEMO_RECIPES,
 }

@@ -3,6 +3,7 @@ import { parseIngredientList } from '../../app/parsing/text/parseIngredientList'
 import { RootStore } from '../../app/store/RootStore'
 import { fetchBytes } from '../browser/fileTransfer'
 import { LIBRARIES } from './libraries'
+import { seedShoppingList } from './seedShoppingList'
 
 async function storePhoto(store, fileStorage, photoName) {
   const bytes = await fetchBytes(`/photos/${photoName}`)
@@ -28,5 +29,6 @@ export async function seedLibrary(services, libraryName) {
     const imageUri = photoName ? await storePhoto(store, services.fileStorage, photoName) : null
     await store.recipes.saveDraft(draft, { source: 'manual', isFavorite, userNotes, imageUri })
   }
+  if (libraryName === 'shopping' && store.shopping.checklist.isEmpty) await seedShoppingList(store)
   await store.close()
 }
