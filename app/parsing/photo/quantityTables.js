@@ -9,7 +9,7 @@ import { repairCharacters } from './repairCharacters'
 const MAX_CELL_LENGTH = 20
 const MAX_CELL_PITCH_EM = 12
 const MAX_COLUMN_GAP_EM = 0.3
-const MAX_NAME_GAP_EM = 35
+const MAX_NAME_GAP_EM = 70
 const MAX_NAME_WORD_COUNT = 10
 const MAX_VERB_NAME_WORD_COUNT = 4
 const MIN_CELL_COUNT = 2

@@ -45,7 +45,7 @@ const MAX_PLAUSIBLE_COUNT = 50
 // A fraction is often read as a 2 or a 4, and then the unit or the name does not agree with it.
 const SINGULAR_AFTER_PLURAL_PATTERN = /^(?:[24]|\d\d) ?(?:cup|teaspoon|tablespoon|pound) /i
 const PLURAL_AFTER_ONE_PATTERN = /^1 ?(?:cups|teaspoons|tablespoons|pounds|ounces)\b/i
-const SPLIT_NUMBER_PATTERN = /^\d \d \p{L}/u
+const MALFORMED_NUMBER_PATTERN = /^\d \d \p{L}|^0\d/u
 const MISREAD_MEASURE_PATTERN = new RegExp(` (?:${FRACTION_SHAPE}|y) ?${FRACTIONAL_UNITS}`)
 const MIN_DISAGREEING_COUNT = 4
 
@@ -60,7 +60,9 @@ function disagreesWithCount(name, quantity) {
 function isImplausible(text, { quantity, unit, name }) {
   if (quantity === 0 || quantity > (MAX_PLAUSIBLE_QUANTITIES[unit] ?? MAX_PLAUSIBLE_COUNT)) return true
   if (
-    [SINGULAR_AFTER_PLURAL_PATTERN, PLURAL_AFTER_ONE_PATTERN, SPLIT_NUMBER_PATTERN].some(pattern => pattern.test(text))
+    [SINGULAR_AFTER_PLURAL_PATTERN, PLURAL_AFTER_ONE_PATTERN, MALFORMED_NUMBER_PATTERN].some(pattern =>
+      pattern.test(text),
+    )
   )
     return true
   return !unit && disagreesWithCount(name, quantity)

@@ -2,11 +2,12 @@
 const BULLET_REPAIRS = [
   // Recognition reads a bullet or a checkbox as a symbol, or as a letter of the same shape.
   [/^[.,:;~«»°¢©®=_>][-~]?(?: +|(?=\p{Lu}|[\d%¼-¾] ?\p{L}|\p{Ll}{3}))/u, '• '],
-  [/^(?:[eoQ©]|[UCLO]?[O0]\)?|\(\)|[CL][IJ\]]) +(?=[\d%¼-¾]|\p{Lu}\p{Ll})/u, '• '],
+  [/^(?:[eoQJ©[]|[[UCLO0]?[O0]\)?|\(\)|[[CLO0][IJ\]]) +(?=[\d%¼-¾]|\p{Lu}\p{Ll})/u, '• '],
   [/^C(?=\d )/, '• '],
 ]
 
 const UNIT_REPAIRS = [
+  [/(?<!\p{L})([kK])eal(?=s?\b)/gu, '$1cal'],
   [/(?<![\p{L}])[I|]b(?=s?\b)/gu, 'lb'],
   [/(?<=\d )1b(?=s?\b)/g, 'lb'],
   [/(?<=\d ?)m[!I1|](?![\p{L}\d])/gu, 'ml'],

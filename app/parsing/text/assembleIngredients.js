@@ -38,9 +38,10 @@ const WRAP_EVIDENCE = [
   [3, (line, row) => hasOpenParenthesis(row)],
   [3, (line, row) => hasOpenParenthesis(row) && line.text.includes(')')],
   [2, isIndented],
-  [2, line => line.isTight],
+  [2, (line, row) => line.isTight && (line.followsFullLine || isIndented(line, row))],
+  [-2, line => line.amountCell && !line.isTight],
   [1, (line, row) => line.followsFullLine && row.at(-1).text.length >= MIN_WRAPPED_LENGTH],
-  [-1.5, line => !line.followsFullLine && !line.isTight],
+  [-1.5, (line, row) => !line.followsFullLine && !(line.isTight && isIndented(line, row))],
   [1, line => line.startsLowercase],
   [3, line => /^\((?!optional\) \S|\d[^()]*\) \p{L})/iu.test(line.text)],
   [
@@ -126,7 +127,7 @@ export function assembleIngredients(lines) {
   rows.forEach((row, index) => {
     const subheading = getSubheading(row, rows[index + 1], list)
     if (subheading) sectionTitle = subheading
-    if (subheading || row.every(line => line.words.length === 0)) return
+    if (subheading || !row.some(line => /\p{L}/u.test(line.text))) return
 
     const isTableRow = row.some(line => line.amountCell !== undefined)
     ingredients.push({ text: joinRow(row, 'text'), sourceText: joinRow(row, 'sourceText'), sectionTitle, isTableRow })

@@ -4,7 +4,7 @@ import { joinWrappedText, splitIntoRuns } from './sequences'
 const MIN_INDENT_EM = 0.7
 const MAX_HEADING_WORD_COUNT = 6
 
-const hasText = step => step.some(line => line.words.length > 0)
+const hasText = step => step.some(line => /\p{L}/u.test(line.text))
 
 function isHeading(line) {
   const isStyledAsHeading = line.isAllCapitals || line.isMarkdownHeading || (line.sectionTitle && !line.startsLowercase)

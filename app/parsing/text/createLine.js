@@ -105,6 +105,7 @@ export const startsBlock = line => line.breakBefore === 'gap' || line.breakBefor
 /** Returns whether `line` carries on the sentence of `previousLine`. */
 export function continuesSentence(line, previousLine) {
   if (!previousLine || hasMarker(line) || line.breakBefore === 'gap') return false
-  if (previousLine.isOpenEnded) return line.breakBefore !== 'column' || line.startsLowercase
+  if (previousLine.isOpenEnded)
+    return line.startsLowercase || !(line.breakBefore === 'column' || (line.breakBefore && line.startsWithInstruction))
   return line.startsLowercase && (line.followsFullLine || (line.breakBefore === 'column' && !previousLine.endsSentence))
 }

@@ -1,5 +1,6 @@
 import { parseNutrition } from '../facts/nutrition'
 import { parseRecipeFacts } from '../facts/recipeFacts'
+import { isFactLabel } from './factLabels'
 import {
   CONNECTIVES,
   countWords,
@@ -66,7 +67,8 @@ export function isNutritionLine(line, followsNutrition) {
 
   const nutrition = parseNutrition(line.text)
   const nutrientCount = Object.keys(nutrition).length
-  if (nutrientCount !== 1) return nutrientCount > 1
+  if (nutrientCount === 0) return isFactLabel(line.text) && !line.hasFood && !line.startsLowercase && !line.hasBullet
+  if (nutrientCount > 1) return true
   if (nutrition.kcal !== undefined) return !line.hasFood && !line.startsWithInstruction && line.words.length < 10
   return ratio === 1 && !line.startsWithAmount
 }

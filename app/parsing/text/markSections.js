@@ -20,14 +20,14 @@ function getFixedRole(line, previousLine) {
   if (startsInlineNote(line)) return 'note'
 
   const followsNutrition =
-    !startsBlock(line) && (previousLine?.role === 'nutrition' || previousLine?.headerKind === 'nutrition')
+    !startsBlock(line) && (previousLine?.role === 'nutrition' || previousLine?.section === 'nutrition')
   if (isNutritionLine(line, followsNutrition)) return 'nutrition'
   if (line.factCertainty === 'certain') return 'facts'
   if (line.factCertainty && previousLine?.role === 'facts' && !startsBlock(line)) return 'facts'
 
   const isWrapped = !startsBlock(line) && continuesSentence(line, previousLine)
-  if (isWrapped ? previousLine.role === 'clutter' : line.stepNumber === null && isClutter(line.text)) return 'clutter'
-  return null
+  const continuesClutter = isWrapped && previousLine.role === 'clutter'
+  return continuesClutter || (line.stepNumber === null && isClutter(line.text, isWrapped)) ? 'clutter' : null
 }
 
 function endsSection(line, previousLine, lastNumberedLine) {

@@ -56,16 +56,20 @@ export function parseRecipeLines(sourceLines, readIngredient) {
     recipes.find(isComplete) ?? recipes.find(recipe => filterByRole(recipe, 'ingredient').length > 0) ?? recipes[0]
   if (!lines) return null
 
+  const ingredients = assembleIngredients(filterByRole(lines, 'ingredient'))
+  const steps = assembleSteps(filterByRole(lines, 'step'))
+  if (ingredients.length === 0 && steps.length === 0) return null
+
   const title = findTitle(lines)
   return createDraft({
     title: title?.text,
     description: findDescription(lines, title?.lines ?? []),
     ...readFacts([...lines.filter(statesFacts).map(line => line.text), title?.factsText ?? '']),
     hasAdditionalRecipe: recipes.some(recipe => recipe !== lines && filterByRole(recipe, 'ingredient').length > 0),
-    ingredients: assembleIngredients(filterByRole(lines, 'ingredient')).map(row => ({
+    ingredients: ingredients.map(row => ({
       ...row,
       ...readIngredient(row),
     })),
-    steps: assembleSteps(filterByRole(lines, 'step')),
+    steps,
   })
 }

@@ -14,6 +14,7 @@ const INGREDIENT_EVIDENCE = [
   [2, line => line.section === 'ingredients'],
   [3, line => line.startsWithMeasure || line.amountCell],
   [1.5, line => line.startsWithAmount && line.hasFood],
+  [3, line => line.amountCell === null && line.hasFood],
   [0.5, line => line.startsWithAmount],
   [2, line => line.startsWithUnit && line.hasFood && !line.startsWithAmount],
   [1.5, line => line.hasFood && isShort(line)],
