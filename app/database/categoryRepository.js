@@ -5,3 +5,5 @@ const categoryTable = defineTable({ name: 'category', columns: ['name', 'positio
 export const selectCategories = connection => categoryTable.selectRows(connection, 'ORDER BY position')
 
 export const upsertCategories = categoryTable.upsertRows
+
+export const deleteCategories = categoryTable.deleteRows

@@ -1,0 +1,59 @@
+import { FlatList, StyleSheet, View } from 'react-native'
+
+import { EmptyState } from '../../components/core/EmptyState'
+import { InlineMessage } from '../../components/core/InlineMessage'
+import { ScreenFooter } from '../../components/core/ScreenFooter'
+import { SectionHeader } from '../../components/core/SectionHeader'
+import { Text } from '../../components/core/Text'
+import { createStyles } from '../../style/createStyles'
+import { SCREEN_MARGIN } from '../../style/tokens'
+import { NOTICES } from './backupMessages'
+
+/** The body of every state: a drawing with `title` and `message`, `children`, any `notices`, and fixed `buttons`. */
+export function BackupLayout({ icon, tint, title, message, notices = [], buttons, children }) {
+  const header = (
+    <View style={styles.header}>
+      <View aria-live='polite'>
+        <EmptyState icon={icon} tint={tint} title={title} message={message} style={styles.introduction} />
+      </View>
+      {children}
+      {notices.length > 0 && <SectionHeader title='Worth checking' />}
+    </View>
+  )
+  return (
+    <>
+      <FlatList
+        data={notices}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => <NoticeRow notice={item} />}
+        contentContainerStyle={styles.content}
+      />
+      <ScreenFooter>{buttons}</ScreenFooter>
+    </>
+  )
+}
+
+function NoticeRow({ notice }) {
+  const noticeStyles = useNoticeStyles()
+  const { isSkipped, message } = NOTICES[notice.code]
+  return (
+    <View accessible style={noticeStyles.row}>
+      <Text variant='rowTitle' numberOfLines={2}>
+        {notice.recipeTitle}
+      </Text>
+      <InlineMessage tone='warning' icon={isSkipped ? 'close-circle' : undefined}>
+        {message}
+      </InlineMessage>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+  header: { gap: 12 },
+  introduction: { paddingHorizontal: 0, paddingTop: 28, paddingBottom: 12 },
+})
+
+const useNoticeStyles = createStyles(colors => ({
+  row: { gap: 4, paddingVertical: 10, borderBottomWidth: 1, borderBottomColor: colors.border },
+}))
