@@ -1,0 +1,11 @@
+import { getTitleFromLink } from '../../app/domain/importLinks'
+
+test.each([
+  ['https://example.com/recipes/honey-cake/', 'Honey cake'],
+  ['https://example.com/2024/05/leek_and_potato_soup.html?page=2', 'Leek and potato soup'],
+  ['https://example.com/recipe/1017-cr%C3%A8me-br%C3%BBl%C3%A9e/print', 'Crème brûlée'],
+  ['https://example.com/recipes/12345', null],
+  ['https://example.com/100%-rye', null],
+])('takes the title of %s from its slug', (url, expectedTitle) => {
+  expect(getTitleFromLink(url)).toBe(expectedTitle)
+})
