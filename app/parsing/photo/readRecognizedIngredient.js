@@ -35,7 +35,9 @@ const AMOUNT_REPAIRS = [
     DOUBTFUL,
   ],
   [new RegExp(`^(?:${FRACTION_SHAPE}{1,2}[,aes]?(?= )|[y$¢](?= )|%)`), '1/2 ', DOUBTFUL],
-  [/^[OC](?=\d)/, '', DOUBTFUL],
+  // A checkbox, a rule or a bullet can also be part of the number.
+  [/^[OC|!](?=\d)/, '', DOUBTFUL],
+  [/^[.,](?=5)/, '0.', DOUBTFUL],
 ]
 
 // These stand without a number: "Pinch of salt".

@@ -1,7 +1,7 @@
 // Misread characters whose correction is certain, so that they need no warning. Each is [pattern, replacement].
 const BULLET_REPAIRS = [
   // Recognition reads a bullet or a checkbox as a symbol, or as a letter of the same shape.
-  [/^[.,:;~«»°¢©®=_>][-~]?(?: +|(?=\p{Lu}|[\d%¼-¾] ?\p{L}|\p{Ll}{3}))/u, '• '],
+  [/^(?![.,]5)[.,:;~«»°¢©®=_>][-~]?(?: +|(?=\p{Lu}|[\d%¼-¾] ?\p{L}|\p{Ll}{3}))/u, '• '],
   [/^(?:[eoQJ©[]|[[UCLO0]?[O0]\)?|\(\)|[[CLO0][IJ\]]) +(?=[\d%¼-¾]|\p{Lu}\p{Ll})/u, '• '],
   [/^C(?=\d )/, '• '],
 ]
@@ -17,22 +17,29 @@ const UNIT_REPAIRS = [
   [/(?<=\d)¢g?/g, 'g'],
 ]
 
+const LINE_START = '(?<=^(?:[•·*+-] ?)?)'
+const MEASURE = '(?:cup|tsp|tbsp|teaspoon|tablespoon|kg|lb|can|clove|small|medium|large)\\b'
+// Before these, "l" can be a litre whose number was lost.
+const LIQUID = '(?:of|de|milk|water|stock|broth|cream|juice|wine|oil)\\b'
+
 const DIGIT_REPAIRS = [
+  // The period of a step number.
   [/(?<=^\d{1,2}),(?= \p{Lu}\p{Ll})/u, '.'],
-  [/(?<=^(?:[•·*+-] ?)?)(?:[lI|!](?=\/\d|\d|[¼-¾]| \d\/)|[lIL|!](?=(?:tsp|tbsp|cup|kg|lb)\b))/, '1'],
-  [/^[YV][ae]?(?=(?:tsp|tbsp|cup)\b)/, '% '],
-  [
-    /(?<=^(?:[•·*+-] ?)?)(?:l ?(?=\p{Lu}\p{Ll})|l (?=\p{L})|[IL|!] (?=(?:cup|tsp|tbsp|teaspoon|tablespoon|kg|lb|can|clove|small|medium|large)\b))/u,
-    '1 ',
-  ],
+  // A leading 1.
+  [new RegExp(`${LINE_START}(?:[lI](?=\\d)|[lI|!](?=/\\d|[¼-¾]| \\d/))`), '1'],
+  [new RegExp(`${LINE_START}(?:[lIL|!] ?(?=${MEASURE})|l(?=[A-Z][a-z])|l (?!${LIQUID})(?=[A-Za-z]))`), '1 '],
+  // A fraction whose denominator survived, and one that is marked as a fraction for readRecognizedIngredient.
   [/(?<![\p{L}\d])(?:1?%|[¥VY])([2348])(?= \p{L})/gu, '1/$1'],
-  [/(?<=\b\d{1,3})[oO]{1,2}(?=\d|[ °]|$|(?:g|ml|min|mins)\b)/g, letters => '0'.repeat(letters.length)],
+  [/^[YV][ae]?(?=(?:tsp|tbsp|cup)\b)/, '% '],
+  // Zeros, but not the degree sign of "180o C".
+  [/(?<=\b\d{1,3})[oO]{1,2}(?! [CF]\b)(?=\d|[ °]|$|(?:g|ml|min|mins)\b)/g, letters => '0'.repeat(letters.length)],
   [/(?<=\b(?:serves|makes|feeds|prep|cook|total|time|in):? ?)[lI](?=\d| ?(?:h|hr|hour)\b)/gi, '1'],
 ]
 
 const WORD_REPAIRS = [
   [/(?<=\b(?:bow|coo|oi|boi|unti|wel|smal|al))!(?= \p{Ll}|[.,]|$)/gu, 'l'],
   [/(?<=\p{Ll} )I(?=['’][aeiouh])/gu, 'l'],
+  // Spaces after punctuation.
   [/(?<=\p{L}[,;])(?=[\p{L}\d])|(?<=\p{Ll}{2}\.)(?=\p{Lu}\p{Ll})/gu, ' '],
 ]
 

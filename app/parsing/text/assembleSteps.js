@@ -1,8 +1,10 @@
-import { continuesSentence, startsBlock } from './createLine'
+import { continuesSentence } from './createLine'
 import { joinWrappedText, splitIntoRuns } from './sequences'
 
 const MIN_INDENT_EM = 0.7
 const MAX_HEADING_WORD_COUNT = 6
+// "Step 2" and a heading below it.
+const MAX_HEADING_LINE_COUNT = 2
 
 const hasText = step => step.some(line => /\p{L}/u.test(line.text))
 
@@ -16,7 +18,8 @@ function isHeading(line) {
   )
 }
 
-const holdsOnlyHeadings = step => step.every(line => line.words.length === 0 || isHeading(line))
+const holdsOnlyHeadings = step =>
+  step.length <= MAX_HEADING_LINE_COUNT && step.every(line => line.words.length === 0 || isHeading(line))
 
 function startsParagraph(line, step) {
   const previousLine = step.at(-1)
@@ -33,7 +36,7 @@ function startsParagraph(line, step) {
 
 function startsStep(line, step, nextStepNumber) {
   if (line.stepNumber !== null) return !(step.length === 1 && isHeading(step[0]) && step[0].stepNumber === null)
-  if (step.length < 3 && holdsOnlyHeadings(step)) return false
+  if (holdsOnlyHeadings(step)) return false
   if (isHeading(line) && !continuesSentence(line, step.at(-1))) return true
 
   const stepNumber = step[0].stepNumber ?? step[1]?.stepNumber ?? null
@@ -41,12 +44,8 @@ function startsStep(line, step, nextStepNumber) {
   // Between consecutive numbers no step is missing. Elsewhere recognition may have lost a number.
   if (nextStepNumber === stepNumber + 1) return false
   const isAfterShortLine = !line.followsFullLine && !line.hasBullet && nextStepNumber !== null
-  return (
-    (Boolean(line.breakBefore) || isAfterShortLine) && startsParagraph(line, step) && !startsBlockInStep(line, step)
-  )
+  return (line.breakBefore !== null || isAfterShortLine) && startsParagraph(line, step)
 }
-
-const startsBlockInStep = (line, step) => startsBlock(line) && !step.at(-1).endsSentence && !line.startsUppercase
 
 function joinStep(step) {
   const lines = step.filter(line => line.text)

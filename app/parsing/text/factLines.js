@@ -14,9 +14,10 @@ import {
 const MAX_FACT_LINE_LENGTH = 300
 const MAX_WORD_COUNT_WITHOUT_COLON = 20
 const MAX_OTHER_WORD_COUNT = 2
+const MAX_ENERGY_LINE_WORD_COUNT = 9
 const MIN_NUTRIENT_WORD_RATIO = 0.5
 const NUTRITION_FILLER_WORDS = new Set(['g', 'mg', 'kj', 'per', 'serving', 'total', 'which'])
-const COLON_LABEL_PATTERN = /(\p{L}+) ?: ?(?=\S)/gu
+const COLON_LABEL_PATTERN = /(\p{L}+) ?: ?(?=(?:\p{L}+\.? )?\p{N})/gu
 
 const canStateFacts = line => line.text.length <= MAX_FACT_LINE_LENGTH && line.stepNumber === null
 
@@ -29,18 +30,16 @@ const hasColonLabel = text =>
  */
 export function getFactCertainty(line) {
   const hasFactWord = line.words.some(word => FACT_LABEL_WORDS.has(word) || TIME_UNITS.has(word))
-  if (
-    !canStateFacts(line) ||
-    !hasFactWord ||
-    (line.words.length > MAX_WORD_COUNT_WITHOUT_COLON && !line.text.includes(':'))
-  )
-    return null
+  const isProse = line.words.length > MAX_WORD_COUNT_WITHOUT_COLON && !line.text.includes(':')
+  if (!canStateFacts(line) || !hasFactWord || isProse) return null
 
   const { remainingText, ...facts } = parseRecipeFacts(line.text)
   if (Object.keys(facts).length === 0) return null
 
   const otherWords = splitWords(remainingText).filter(word => !NUTRIENT_WORDS.has(word))
-  if (hasColonLabel(line.text) && !line.hasLaterInstruction) return 'certain'
+  const isInstruction = line.startsWithInstruction && line.endsSentence && otherWords.length > MAX_OTHER_WORD_COUNT
+  if (isInstruction) return null
+  if (hasColonLabel(line.text)) return 'certain'
   if (otherWords.some(isFoodWord) && !FACT_LABEL_WORDS.has(line.words[0])) return null
   if (otherWords.length > MAX_OTHER_WORD_COUNT * Object.keys(facts).length) return null
 
@@ -69,7 +68,8 @@ export function isNutritionLine(line, followsNutrition) {
   const nutrientCount = Object.keys(nutrition).length
   if (nutrientCount === 0) return isFactLabel(line.text) && !line.hasFood && !line.startsLowercase && !line.hasBullet
   if (nutrientCount > 1) return true
-  if (nutrition.kcal !== undefined) return !line.hasFood && !line.startsWithInstruction && line.words.length < 10
+  if (nutrition.kcal !== undefined)
+    return !line.hasFood && !line.startsWithInstruction && line.words.length <= MAX_ENERGY_LINE_WORD_COUNT
   return ratio === 1 && !line.startsWithAmount
 }
 

@@ -16,6 +16,10 @@ function isHeading(line, previousLine, titleFontScale) {
   return line.isRecipeHeading || (line.precedesFacts && (line.isAllCapitals || previousLine.role !== 'other'))
 }
 
+// Steps without ingredients can be the method of the list that follows, unless that list has its own.
+const endsRecipe = (part, nextPart) =>
+  hasRole(part, 'step') && (hasRole(part, 'ingredient') || hasRole(nextPart, 'step'))
+
 function hasIngredientsOnFirstPage(lines) {
   const pageLines = lines.filter(line => line.pageIndex === lines[0].pageIndex)
   return pageLines.some(
@@ -34,12 +38,11 @@ export function splitRecipes(lines) {
   )
   const parts = splitIntoRuns(lines, (line, part) => isHeading(line, part.at(-1), titleFontScale))
 
-  let hasSteps = false
+  let isAfterMethod = false
   const recipes = splitIntoRuns(parts, (part, previousParts) => {
-    hasSteps ||=
-      hasRole(previousParts.at(-1), 'step') && (hasRole(previousParts.at(-1), 'ingredient') || hasRole(part, 'step'))
-    const startsRecipe = hasSteps && hasIngredientsOnFirstPage(part)
-    if (startsRecipe) hasSteps = false
+    isAfterMethod ||= endsRecipe(previousParts.at(-1), part)
+    const startsRecipe = isAfterMethod && hasIngredientsOnFirstPage(part)
+    if (startsRecipe) isAfterMethod = false
     return startsRecipe
   })
   return recipes.map(recipeParts => recipeParts.flat())

@@ -36,13 +36,18 @@ test.each([
   '12 tbsp butter',
   '14 onion',
   '0 g flour',
+  '.5 oz yeast',
+  '|2 eggs',
 ])('marks the amount of "%s" as doubtful', line => {
   expect(parseRow(line).warningCode).toBe('amount-doubtful')
 })
 
-test.each(['tsp ground cumin', 'medium onion', 'Up to y cup water'])('marks the amount of "%s" as missing', line => {
-  expect(parseRow(line)).toMatchObject({ quantity: null, warningCode: 'amount-missing' })
-})
+test.each(['tsp ground cumin', 'medium onion', 'l milk', 'Up to y cup water'])(
+  'marks the amount of "%s" as missing',
+  line => {
+    expect(parseRow(line)).toMatchObject({ quantity: null, warningCode: 'amount-missing' })
+  },
+)
 
 test.each(['12 tomatoes', '14 oz tomatoes', 'Pinch of salt', 'Salt and pepper', 'Lime wedges', '1 cup 2% milk'])(
   'does not warn about "%s"',
@@ -69,6 +74,10 @@ test('leaves every clean metric amount unchanged', () => {
 
 test('repairs a zero in a time', () => {
   expect(parseLines('Serves 4 · 3O min').cookMin).toBe(30)
+})
+
+test('does not read a degree sign as a zero', () => {
+  expect(parseLines('Method', 'Bake at 180o C.').steps).toEqual([{ text: 'Bake at 180o C.' }])
 })
 
 test('drops a unit that was read as a 9 from a nutrient', () => {

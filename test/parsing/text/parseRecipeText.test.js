@@ -156,6 +156,15 @@ describe('steps', () => {
     expect(getStepTexts(draft)).toEqual(['For the dressing: Whisk the oil.'])
   })
 
+  test('keeps a step that starts with the label of a time', () => {
+    const steps = [
+      'Prep: Wash the leeks and soak them for 10 minutes.',
+      'Bake: 20 minutes in a hot oven, until golden.',
+    ]
+
+    expect(getStepTexts(parseLines(...INGREDIENTS, 'Method', ...steps))).toEqual(steps)
+  })
+
   test('keeps steps of one word', () => {
     expect(getStepTexts(parseLines(...INGREDIENTS, 'Method', 'Chop', 'Bake', 'Serve'))).toEqual([
       'Chop',
