@@ -1,13 +1,18 @@
 const SCHEME_LINK_PATTERN = /(?<![a-z])https?:\/\/\S+/i
 const HOST_LINK_PATTERN = /^(?:[\p{L}\d-]{1,63}\.){1,8}\p{L}{2,24}(?::\d{1,5})?(?:[/?#]|$)/u
-const LINK_END_PATTERN = /[<>"“”«»]/
-const LEADING_PUNCTUATION_PATTERN = /^[([<"'“‘«*_]+/
+const LINK_END_PATTERN = /[<>"“”«»\u200b-\u200f]/
+const LEADING_PUNCTUATION_PATTERN = /^[([<"'“‘«*_\u200b-\u200f]+/
 const TRAILING_PUNCTUATION = ".,;:!?'’…*"
-const OPENING_BRACKETS = { ')': '(', ']': '[' }
+const BRACKET_DELTAS = { '(': 1, '[': 1, ')': -1, ']': -1 }
 
-const TRACKING_PARAMETER_PATTERN =
-  /^(?:utm_.*|mc_[ce]id|_gl|_ga|(?:fb|g|d|ms|y|tt|tw)cl[ik]?i?d|[gw]braid|gad_.*|srsltid|igsh(?:id)?|mibextid|epik|si|smid|ref|ref_src|cmpid|ck_subscriber_id|_hs(?:enc|mi))$/i
+const TRACKING_PREFIX_PATTERN = /^(?:utm|mc|gad|pk|mtm)_|^_(?:ga|gl|hs)/
+const TRACKING_PARAMETERS = new Set(
+  'fbclid gclid dclid msclkid yclid ttclid twclid gbraid wbraid srsltid igsh igshid mibextid epik si smid ref cmpid'.split(
+    ' ',
+  ),
+)
 
+const isTrackingParameter = name => TRACKING_PARAMETERS.has(name) || TRACKING_PREFIX_PATTERN.test(name)
 const removeWwwPrefix = host => host.replace(/^www\./, '')
 
 /** Returns `reference` as an absolute http(s) URL string, resolved against the optional `baseUrl`, or null. */
@@ -20,13 +25,14 @@ export function resolveLink(reference, baseUrl) {
   }
 }
 
-/** Removes what the surrounding sentence adds. A closing bracket stays when the link opens one. */
+/** Removes what the surrounding sentence adds. A closing bracket stays when the link opens it. */
 function trimLinkEnd(word) {
   const [link] = word.split(LINK_END_PATTERN)
-  const isUnopenedBracket = character => character in OPENING_BRACKETS && !link.includes(OPENING_BRACKETS[character])
-  let endIndex = link.length
-  while (endIndex > 0 && (TRAILING_PUNCTUATION.includes(link[endIndex - 1]) || isUnopenedBracket(link[endIndex - 1]))) {
-    endIndex -= 1
+  let openBracketCount = 0
+  let endIndex = 0
+  for (let index = 0; index < link.length && openBracketCount >= 0; index += 1) {
+    openBracketCount += BRACKET_DELTAS[link[index]] ?? 0
+    if (openBracketCount >= 0 && !TRAILING_PUNCTUATION.includes(link[index])) endIndex = index + 1
   }
   return link.slice(0, endIndex)
 }
@@ -47,14 +53,18 @@ export function findLink(text) {
   return link ? resolveLink(`https://${link}`) : null
 }
 
-/** Returns a key that ignores the scheme, "www.", tracking parameters, fragment and trailing slash of the absolute `url`. */
+/**
+ * Returns a key that ignores the scheme, "www.", tracking parameters, fragment and trailing slash of `url`.
+ * A stored source can be free text, which is returned unchanged.
+ */
 export function getLinkKey(url) {
+  if (!resolveLink(url)) return url
+
   const { host, pathname, searchParams } = new URL(url)
-  const parameters = [...searchParams].filter(([name]) => !TRACKING_PARAMETER_PATTERN.test(name))
-  const query = new URLSearchParams(parameters)
+  const query = new URLSearchParams([...searchParams].filter(([name]) => !isTrackingParameter(name.toLowerCase())))
   query.sort()
-  return `${removeWwwPrefix(host.toLowerCase())}${pathname.replace(/\/$/, '')}?${query}`
+  return `${removeWwwPrefix(host)}${pathname.replace(/\/$/, '')}?${query}`
 }
 
-/** Returns the host name of the absolute `url` without "www.", for display. */
-export const getLinkHost = url => removeWwwPrefix(new URL(url).hostname.toLowerCase())
+/** Returns the host name of `url` without "www.", for display. Text that is not an http(s) URL is returned unchanged. */
+export const getLinkHost = url => (resolveLink(url) ? removeWwwPrefix(new URL(url).hostname) : url)

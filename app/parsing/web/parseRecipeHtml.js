@@ -5,7 +5,7 @@ import { parseIngredientLine } from '../ingredient/parseIngredientLine'
 import { parseIngredientList } from '../text/parseIngredientList'
 import { parseStepList } from '../text/parseStepList'
 import { completeRecipe, isComplete } from './completeRecipe'
-import { insertSubheadings, readListedIngredientLines } from './page/ingredientSubheadings'
+import { insertSubheadings, readGroupedIngredientLines } from './page/ingredientSubheadings'
 import { readPageRecipe } from './page/readPageRecipe'
 import { readJsonLdScripts, sliceJsonLdScripts } from './schema/jsonLdScripts'
 import { readMicrodata } from './schema/microdata'
@@ -28,7 +28,7 @@ function extractFromScripts(html, pageUrl) {
   const recipe = readSchemaRecipe(readJsonLdScripts(sliceJsonLdScripts(html)), pageUrl)
   if (!recipe || !isComplete(recipe)) return null
 
-  const ingredientLines = insertSubheadings(recipe.ingredientLines, readListedIngredientLines(html))
+  const ingredientLines = insertSubheadings(recipe.ingredientLines, readGroupedIngredientLines(html))
   return { ...recipe, ingredientLines, extractionMethod: 'json-ld' }
 }
 

@@ -26,9 +26,15 @@ function sliceIngredientMarkup(html) {
   return ''
 }
 
-/** Returns the ingredient lines and sub-headings that the page `html` shows, tokenizing only the list's markup. */
-export function readListedIngredientLines(html) {
+/**
+ * Returns the ingredient lines and sub-headings that the page `html` shows in several groups, or an empty array.
+ * Only the markup of the list is tokenized.
+ */
+export function readGroupedIngredientLines(html) {
   const markup = sliceIngredientMarkup(html)
+  const firstListEndIndex = markup.search(/<\/[uo]l>/)
+  const hasSecondList = firstListEndIndex >= 0 && markup.includes('<li', firstListEndIndex)
+  if (!hasSecondList) return []
   return findLabelledList(splitSections(readPageLines(parseDocument(markup))))?.textLines ?? []
 }
 

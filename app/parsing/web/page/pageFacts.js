@@ -1,5 +1,6 @@
 import { parseNutrition } from '../../facts/nutrition'
 import { parseRecipeFacts } from '../../facts/recipeFacts'
+import { parseServings } from '../../facts/servings'
 
 const MAX_FACT_LINE_LENGTH = 120
 const MAX_OTHER_WORDS_PER_FACT = 2
@@ -7,6 +8,8 @@ const MAX_OTHER_WORDS_PER_FACT = 2
 const PRECEDING_LINE_COUNT = 40
 const FOLLOWING_LINE_COUNT = 20
 const MAX_NUTRITION_LINE_COUNT = 30
+
+const COUNT_PATTERN = /^[1-9]\d?(?: ?[-–] ?\d{1,2})?(?: \p{L}+)?$/u
 
 const hasDigit = line => /\d/.test(line.text)
 
@@ -16,6 +19,11 @@ function parseFactText(text, maxOtherWordsPerFact) {
   const factCount = Object.keys(facts).length
   const otherWordCount = remainingText.split(' ').filter(Boolean).length
   return factCount > 0 && otherWordCount <= maxOtherWordsPerFact * factCount ? facts : null
+}
+
+function parseFactLine({ text, hasServingsClass }) {
+  const facts = parseFactText(text, MAX_OTHER_WORDS_PER_FACT)
+  return !facts && hasServingsClass && COUNT_PATTERN.test(text) ? { servings: parseServings(text) } : facts
 }
 
 /** Reads a label and its value that are separate blocks, in either order. */
@@ -29,7 +37,7 @@ function readFactsList(lines) {
   const factsList = []
   for (let index = 0; index < lines.length; index += 1) {
     const pairFacts = parseFactPair(lines[index], lines[index + 1])
-    const facts = pairFacts ?? parseFactText(lines[index].text, MAX_OTHER_WORDS_PER_FACT)
+    const facts = pairFacts ?? parseFactLine(lines[index])
     if (facts) factsList.push(facts)
     if (pairFacts) index += 1
   }

@@ -1,5 +1,7 @@
 import { collapseWhitespace, isBlockElement, isHiddenElement, walkTree } from '../dom'
 
+// Several times the length of a long recipe page. It bounds the work on a page of several megabytes.
+const MAX_LINE_COUNT = 10_000
 const SKIPPED_TAG_NAMES = new Set(['nav', 'footer', 'button', 'figcaption', 'dialog'])
 const SKIPPED_CLASS_PATTERN =
   /(?:^|\s)(?:comments(?:[-_](?:area|section))?|comment-?list|reviews|sr-only|screen-reader-text|visually-?hidden)(?:\s|$)/i
@@ -7,6 +9,7 @@ const SKIPPED_CLASS_PATTERN =
 const PAGE_TAG_NAMES = new Set(['html', 'body', 'main', 'article'])
 const INGREDIENTS_CLASS_PATTERN = /ingredi|zutaten/i
 const STEPS_CLASS_PATTERN = /instruction|(?<!flex-)direction|method|steps?(?![a-z])|preparation|zubereitung/i
+const SERVINGS_CLASS_PATTERN = /serv(?:es|ings)|yield|portions?\b|persons?\b/i
 const HEADING_PATTERN = /^h[1-6]$/
 const CONTENT_PATTERN = /[\p{L}\d]/u
 
@@ -58,6 +61,7 @@ const isFollowedByGap = ({ name, next }) => name === 'td' || name === 'th' || (n
  * - `text`, `index`, `headingLevel`, and `isBold` and `isLink` when all of its text is;
  * - `listItem` and `listItemDepth`: the enclosing li element;
  * - `role`: 'ingredients', 'steps' or 'mixed' (both) when the class names of an enclosing element say so;
+ * - `hasServingsClass`: a class name that means servings, such as an icon's, directly precedes the text;
  * - `shape`: equal for lines in the same kind of block element at the same depth, such as the rows of one list;
  * - `sharedDepth`: the depth of the innermost element that also holds the previous line.
  */
@@ -66,11 +70,12 @@ export function readPageLines(root) {
   const contexts = [ROOT_CONTEXT]
   let line = null
   let sharedDepth = 0
+  let hasServingsClass = false
 
   function appendText(text) {
     const context = contexts[contexts.length - 1]
     if (line) line.text += text
-    else if (text.trim()) line = { ...context, text, sharedDepth, index: lines.length }
+    else if (text.trim()) line = { ...context, text, sharedDepth, hasServingsClass, index: lines.length }
     else return
 
     sharedDepth = context.depth
@@ -85,16 +90,19 @@ export function readPageLines(root) {
     line.text = collapseWhitespace(line.text)
     if (line.text) lines.push(line)
     line = null
+    hasServingsClass = false
   }
 
   walkTree(root, {
     enter(node) {
+      if (lines.length >= MAX_LINE_COUNT) return false
       if (node.type === 'text') appendText(node.data)
       if (!node.attribs || isHiddenElement(node) || SKIPPED_TAG_NAMES.has(node.name)) return false
 
       const classNames = getClassNames(node)
       if (SKIPPED_CLASS_PATTERN.test(classNames)) return false
       if (isBlockElement(node)) endLine()
+      if (!line) hasServingsClass ||= SERVINGS_CLASS_PATTERN.test(classNames)
       if (isCountField(node)) appendText(` ${node.attribs.value} `)
       contexts.push(createContext(node, classNames, contexts[contexts.length - 1]))
     },

@@ -1,6 +1,6 @@
 import { splitStepNumber } from '../../text/listMarkers'
 import { hasStepText, prependStepTitle } from '../stepLines'
-import { isProse, isTitle } from './lineKinds'
+import { getPageHeaderKind, isProse, isTitle } from './lineKinds'
 import { findLeadingIndexes, findListEnd } from './sections'
 
 const MIN_FIRST_STEP_LENGTH = 20
@@ -28,7 +28,7 @@ function readSteps({ lines, header }) {
   const isEnd = line =>
     line.sharedDepth < containerDepth ||
     (anchor.role === 'steps' && line.role === null && !isTitle(line)) ||
-    (line.headingLevel && line.headingLevel <= maxEndLevel && !isNumbered(line))
+    (line.headingLevel && line.headingLevel <= maxEndLevel && !isNumbered(line) && !getPageHeaderKind(line))
   const listLines = lines.slice(0, findListEnd(lines, anchorIndex, isEnd)).filter(isStepContent)
 
   const isInList = line => line.shape === anchor.shape || (line.index > anchor.index && isProse(line))

@@ -40,7 +40,8 @@ export function joinRowParts(lines) {
   for (let index = 0; index < items.length; index += 1) {
     const [first, second, nextLine] = items.slice(index, index + 3)
     if (isPair(first, second, nextLine)) {
-      rows.push(joinParts([first, second], `pair@${second.sharedDepth}`))
+      // A row without an amount has the shape of a name.
+      rows.push(joinParts([first, second], (isBareAmount(first) ? second : first).shape))
       index += 1
     } else {
       rows.push(first)

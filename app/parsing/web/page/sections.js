@@ -1,3 +1,4 @@
+import { getHeaderKind } from '../../text/headers'
 import { splitStepNumber } from '../../text/listMarkers'
 import { getPageHeaderKind, hasLetter } from './lineKinds'
 
@@ -14,6 +15,12 @@ function getImpliedKind(line, previousLine) {
   return startsRole ? line.role : null
 }
 
+/** "Preparation" below "Method" is a sub-heading, and so is "Ingredients for the dip" after "Ingredients". */
+function continuesSection(line, header) {
+  if (!header?.headingLevel) return false
+  return line.headingLevel > header.headingLevel || (line.shape === header.shape && !getHeaderKind(line.text))
+}
+
 /**
  * Splits page `lines` at each header, and where class names or a "Step 1" label start another kind of content.
  * Returns [{ kind, header, lines }]; `kind` and `header` can be null, and `lines` excludes the header.
@@ -23,7 +30,7 @@ export function splitSections(lines) {
   for (const line of lines) {
     const section = sections[sections.length - 1]
     const headerKind = getPageHeaderKind(line)
-    const isSubheading = headerKind === section.kind && line.headingLevel > (section.header?.headingLevel ?? Infinity)
+    const isSubheading = headerKind === section.kind && continuesSection(line, section.header)
     const followsHeader = section.header && section.lines.length === 0
     const impliedKind = followsHeader ? null : getImpliedKind(line, lines[line.index - 1])
 

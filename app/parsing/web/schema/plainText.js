@@ -1,4 +1,4 @@
-import { decodeHTML } from 'entities/decode'
+import { decodeHTMLAttribute } from 'entities/decode'
 import { parseDocument } from 'htmlparser2'
 import { collapseWhitespace, getText } from '../dom'
 
@@ -6,7 +6,8 @@ const TAG_PATTERN = /<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>|<!--/i
 
 function convertToPlainText(markup) {
   // Sites escape text that is already escaped, and escape whole HTML fragments.
-  const decodedMarkup = markup.includes('&') ? decodeHTML(decodeHTML(markup)) : markup
+  // The attribute rules leave the "&copy=1" of a URL alone.
+  const decodedMarkup = markup.includes('&') ? decodeHTMLAttribute(decodeHTMLAttribute(markup)) : markup
   const hasTags = decodedMarkup.includes('<') && TAG_PATTERN.test(decodedMarkup)
   return hasTags ? getText(parseDocument(decodedMarkup), { keepsLineFeeds: true }) : decodedMarkup
 }

@@ -85,7 +85,7 @@ const countLists = recipe => Math.sign(recipe.ingredientLines.length) + Math.sig
 
 function describesPage(recipe, pageUrl) {
   const links = recipe.pageLinks.map(link => resolveLink(link, pageUrl)).filter(Boolean)
-  return resolveLink(pageUrl) !== null && links.map(getLinkKey).includes(getLinkKey(pageUrl))
+  return links.map(getLinkKey).includes(getLinkKey(pageUrl))
 }
 
 /**
