@@ -1,10 +1,17 @@
-import { getLinkHost, getLinkKey, resolveLink } from './links'
+import { findLink, getLinkHost, getLinkKey, resolveLink } from './links'
 
 const FILE_EXTENSION_PATTERN = /\.\w+$/
 const SLUG_SEPARATOR_PATTERN = /[-_+\s]+/
 
 /** Release builds on both platforms block cleartext requests. */
 export const upgradeToHttps = url => url.replace(/^http:/i, 'https:')
+
+/** Returns the first link in `text` without "https://" where that reads back as the same link, or null. */
+export function findShortLink(text) {
+  const link = findLink(text)
+  const shortLink = link?.replace(/^https:\/\//, '')
+  return link && findLink(shortLink) === link ? shortLink : link
+}
 
 /** Returns a predicate for stored links that address the same page as the absolute `url`. It accepts any text or null. */
 export function createLinkMatcher(url) {

@@ -1,4 +1,4 @@
-import { getTitleFromLink } from '../../app/domain/importLinks'
+import { findShortLink, getTitleFromLink } from '../../app/domain/importLinks'
 
 test.each([
   ['https://example.com/recipes/honey-cake/', 'Honey cake'],
@@ -8,4 +8,13 @@ test.each([
   ['https://example.com/100%-rye', null],
 ])('takes the title of %s from its slug', (url, expectedTitle) => {
   expect(getTitleFromLink(url)).toBe(expectedTitle)
+})
+
+test.each([
+  ['See https://example.com/tart', 'example.com/tart'],
+  ['http://example.com/tart', 'http://example.com/tart'],
+  ['https://kitchen/tart', 'https://kitchen/tart'],
+  ['milk and eggs', null],
+])('shortens the link in "%s" only where it stays the same link', (text, expectedLink) => {
+  expect(findShortLink(text)).toBe(expectedLink)
 })

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { Keyboard, StyleSheet } from 'react-native'
+import { Keyboard, View } from 'react-native'
 
 import { Button } from '../../components/core/Button'
 import { InlineMessage } from '../../components/core/InlineMessage'
@@ -7,17 +7,20 @@ import { Input } from '../../components/core/Input'
 import { KeyboardScreen } from '../../components/core/KeyboardScreen'
 import { ScreenFooter } from '../../components/core/ScreenFooter'
 import { ScreenHeader } from '../../components/core/ScreenHeader'
+import { Text } from '../../components/core/Text'
 import { usePaste } from '../../hooks/usePaste'
 import { createDraft } from '../../parsing/createDraft'
 import { classifyText, isTextTooLong, TEXT_ERROR_MESSAGES } from '../../store/imports/classifyText'
-import { SCREEN_MARGIN } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { RADIUS, SCREEN_MARGIN } from '../../style/tokens'
 import { DiscardPrompt } from '../editor/DiscardPrompt'
 import { getTextRoute } from './getTextRoute'
 
-const PLACEHOLDER = 'Paste a recipe from a message, a note or a website. Pipkin finds its title, ingredients and steps.'
+const EXAMPLE_TEXT = 'Leek soup\nServes 4\n\n2 leeks\n30 g butter\n\nSoften the leeks in the butter…'
 
 /** The optional route params are the initial `text` with its `errorCode`, and the `sourceUrl` that it is copied from. */
 export function PasteTextScreen({ navigation, route: { params = {} } }) {
+  const styles = useStyles()
   const [text, setText] = useState(params.text ?? '')
   const [errorCode, setErrorCode] = useState(params.errorCode)
   const [nextRoute, setNextRoute] = useState(null)
@@ -52,14 +55,17 @@ export function PasteTextScreen({ navigation, route: { params = {} } }) {
       <ScreenHeader title='Paste text'>
         {hasText && <Button variant='link' title='Clear' style={styles.clear} onPress={() => changeText('')} />}
       </ScreenHeader>
-      <Input
-        label='Recipe text'
-        multiline
-        placeholder={PLACEHOLDER}
-        value={text}
-        style={styles.input}
-        onChangeText={changeText}
-      />
+      <View style={styles.content}>
+        <Text color='textMuted'>Paste a recipe from a message, a note or a website.</Text>
+        <Input
+          label='Recipe text'
+          multiline
+          placeholder={EXAMPLE_TEXT}
+          value={text}
+          style={styles.input}
+          onChangeText={changeText}
+        />
+      </View>
       <ScreenFooter message={errorCode && <InlineMessage tone='error'>{TEXT_ERROR_MESSAGES[errorCode]}</InlineMessage>}>
         {errorCode === 'no-recipe' && <Button variant='secondary' title='Enter manually' onPress={enterManually} />}
         {hasText ? (
@@ -73,7 +79,15 @@ export function PasteTextScreen({ navigation, route: { params = {} } }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   clear: { marginRight: 12 },
-  input: { flex: 1, paddingHorizontal: SCREEN_MARGIN, paddingTop: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-})
+  content: { flex: 1, gap: 16, padding: SCREEN_MARGIN },
+  input: {
+    flex: 1,
+    paddingHorizontal: 14,
+    paddingTop: 14,
+    paddingBottom: 14,
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+  },
+}))

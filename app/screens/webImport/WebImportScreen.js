@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 
 import { KeyboardScreen } from '../../components/core/KeyboardScreen'
 import { ScreenHeader } from '../../components/core/ScreenHeader'
 import { Text } from '../../components/core/Text'
 import { useStore } from '../../context/StoreContext'
-import { findLink } from '../../domain/links'
+import { findShortLink } from '../../domain/importLinks'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { usePaste } from '../../hooks/usePaste'
 import { SCREEN_MARGIN } from '../../style/tokens'
@@ -26,16 +26,17 @@ export const WebImportScreen = observer(function WebImportScreen({ navigation, r
   const [webImport] = useState(() => imports.createWebImport())
   const [typedText, setTypedText] = useState(initialLink ?? null)
   const [clipboardLink, setClipboardLink] = useState(null)
+  const scrollViewRef = useRef(null)
   const text = typedText ?? clipboardLink ?? ''
   const { status, jobId } = webImport.state
-  const paste = usePaste(pastedText => changeText(findLink(pastedText) ?? pastedText))
+  const paste = usePaste(pastedText => changeText(findShortLink(pastedText) ?? pastedText))
 
   useEffect(() => {
     if (initialLink) attemptWrite(() => webImport.start(initialLink))
     else
       services.clipboard
         .readLinkCandidate()
-        .then(findLink)
+        .then(findShortLink)
         .then(setClipboardLink, () => {})
     return () => webImport.reset()
   }, [attemptWrite, initialLink, services, webImport])
@@ -58,7 +59,13 @@ export const WebImportScreen = observer(function WebImportScreen({ navigation, r
   return (
     <KeyboardScreen>
       <ScreenHeader title='Web import' />
-      <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps='handled'
+        contentContainerStyle={styles.content}
+        // On a small screen or with large text, the reason for a failure starts below the fold.
+        onContentSizeChange={() => status === 'failed' && scrollViewRef.current.scrollToEnd()}
+      >
         <View style={styles.form}>
           <Text color='textMuted' style={styles.introduction}>
             Paste a link. Pipkin fetches that page once and keeps only the recipe.
@@ -77,7 +84,7 @@ export const WebImportScreen = observer(function WebImportScreen({ navigation, r
             </Text>
           )}
         </View>
-        <WebImportStatus state={webImport.state} />
+        <WebImportStatus state={webImport.state} onOpenRecipe={() => webImport.reset()} />
       </ScrollView>
       <WebImportFooter webImport={webImport} onStart={startImport} />
     </KeyboardScreen>
@@ -85,7 +92,7 @@ export const WebImportScreen = observer(function WebImportScreen({ navigation, r
 })
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: 20 },
+  content: { flexGrow: 1, paddingVertical: 20 },
   form: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
   introduction: { marginBottom: 8 },
 })

@@ -12,12 +12,12 @@ import { describeFailure } from './describeFailure'
 const STAGE_MESSAGES = { page: 'Fetching the recipe…', photo: 'Fetching its photo…' }
 
 /** What the screen shows below the link for each `state` of a WebImport. */
-export function WebImportStatus({ state }) {
+export function WebImportStatus({ state, onOpenRecipe }) {
   const { recipes } = useStore()
   switch (state.status) {
     case 'loading':
       return (
-        <View style={styles.loading}>
+        <View style={[styles.centered, styles.loading]}>
           <Spinner size='large' aria-hidden />
           <Notice message={STAGE_MESSAGES[state.stage]} hint={getLinkHost(state.url)} />
         </View>
@@ -25,7 +25,7 @@ export function WebImportStatus({ state }) {
     case 'failed': {
       const { icon, message, hint } = describeFailure(state)
       return (
-        <View>
+        <View style={styles.centered}>
           <EmptyState icon={icon} style={styles.drawing} />
           <Notice role='alert' message={message} hint={hint} />
         </View>
@@ -38,13 +38,13 @@ export function WebImportStatus({ state }) {
           <Text variant='heading' role='alert' style={styles.duplicateTitle}>
             Already in your recipes
           </Text>
-          {summary && <RecipeRow summary={summary} />}
+          {summary && <RecipeRow summary={summary} onOpen={onOpenRecipe} />}
         </View>
       )
     }
     default:
       return (
-        <View>
+        <View style={styles.centered}>
           <EmptyState icon='share-variant-outline' tint='green' style={styles.drawing} />
           <Notice hint='Next time, tap Share in your browser and choose Pipkin.' />
         </View>
@@ -70,8 +70,10 @@ function Notice({ role, message, hint }) {
 }
 
 const styles = StyleSheet.create({
+  // It takes only part of the free height, so that it stays near the field on a tall screen.
+  centered: { flexGrow: 0.6, justifyContent: 'center' },
   drawing: { paddingBottom: 8 },
-  loading: { gap: 20, paddingTop: 72 },
+  loading: { gap: 20, paddingTop: 32 },
   duplicate: { paddingTop: 24 },
   duplicateTitle: { marginHorizontal: SCREEN_MARGIN },
   notice: { alignItems: 'center', gap: 8, paddingHorizontal: SCREEN_MARGIN },
