@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native'
+
 import { ICON_FONT_FAMILY } from './loadFonts'
 
 const TEXT_SELECTOR = '#root :is([dir=auto], [dir=auto] span, input, textarea)'
@@ -36,6 +38,9 @@ function scaleTextElements(scale) {
 
 /** Multiplies the size and line height of all text except icons by `scale`, as a phone's text size setting does. */
 export function emulateTextScale(scale) {
+  // react-native-web reports a fontScale of 1 and returns the same object until the window is resized.
+  Dimensions.get('window').fontScale = scale
+
   const observer = new MutationObserver(() => scaleTextElements(scale))
   observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] })
 }

@@ -71,6 +71,15 @@ export async function renderApp({ recipes = [], prepare, initialTab, date = DEFA
       await launchApp()
     },
 
+    /** Restarts as after the system ended the process: nothing that runs on unmount reaches the database. */
+    async restartAfterKill() {
+      services.database.failWhen(() => true)
+      screen.unmount()
+      await advanceTime(0)
+      services.database.failWhen(null)
+      await launchApp()
+    },
+
     /** Closes the app and opens its stores, to read what the database holds. */
     async openStoredLibrary() {
       screen.unmount()

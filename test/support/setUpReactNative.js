@@ -21,3 +21,10 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet
 const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!"
 const logWarning = console.warn
 console.warn = (message, ...details) => message !== MISSING_HANDLE_WARNING && logWarning(message, ...details)
+
+// @exodus/bytes takes a global Buffer as proof of a full TextDecoder, but jest-expo installs the phone's UTF-8-only one.
+// Loading it without Buffer, as on Hermes, selects the decoders that a phone runs.
+const { Buffer: NodeBuffer } = globalThis
+globalThis.Buffer = undefined
+require('@exodus/bytes/encoding.js')
+globalThis.Buffer = NodeBuffer

@@ -25,7 +25,7 @@ export const DiscardPrompt = observer(function DiscardPrompt({ editor }) {
     <ConfirmDialog
       isOpen={pendingAction !== null}
       title='Discard changes?'
-      message="What you've entered here hasn't been saved."
+      message="Your changes haven't been saved."
       cancelTitle='Keep editing'
       confirmTitle='Discard'
       isDestructive

@@ -15,9 +15,11 @@ import { IngredientSuggestions } from './IngredientSuggestions'
 import { ItemControls } from './ItemControls'
 import { RowInput } from './RowInput'
 
-const QUANTITY_INPUT_WIDTH = 56
-const UNIT_INPUT_WIDTH = 68
+const MIN_QUANTITY_INPUT_WIDTH = 56
+const MIN_UNIT_INPUT_WIDTH = 64
 const MIN_NAME_INPUT_WIDTH = 96
+const CHARACTER_WIDTH = 9
+const INPUT_PADDING = 20
 
 const WARNING_ADVICE = {
   'amount-repaired': 'Check the amount.',
@@ -33,6 +35,11 @@ export const IngredientRow = observer(function IngredientRow({ form, item, rowNu
   const [focusedInputName, setFocusedInputName] = useState('name')
   const isActive = form.activeIds.has(item.id)
   const label = `Ingredient ${rowNumber}`
+
+  const getWidthStyle = (text, minWidth) => ({
+    width: Math.max(minWidth, text.length * CHARACTER_WIDTH + INPUT_PADDING) * fontScale,
+    maxWidth: '100%',
+  })
 
   const getInputProps = inputName => ({
     label: `${label} ${inputName}`,
@@ -65,7 +72,7 @@ export const IngredientRow = observer(function IngredientRow({ form, item, rowNu
             {...getInputProps('quantity')}
             placeholder={isActive || isBlankItem(item) ? 'Qty' : undefined}
             keyboardType='numbers-and-punctuation'
-            style={{ width: QUANTITY_INPUT_WIDTH * fontScale }}
+            style={getWidthStyle(item.quantity, MIN_QUANTITY_INPUT_WIDTH)}
             onSubmitEditing={() => unitRef.current.focus()}
           />
           <RowInput
@@ -73,7 +80,7 @@ export const IngredientRow = observer(function IngredientRow({ form, item, rowNu
             ref={unitRef}
             placeholder={isActive || isBlankItem(item) ? 'Unit' : undefined}
             autoCorrect={false}
-            style={{ width: UNIT_INPUT_WIDTH * fontScale }}
+            style={getWidthStyle(item.unit, MIN_UNIT_INPUT_WIDTH)}
             onSubmitEditing={() => nameRef.current.focus()}
           />
           {/* Multiline, because a single-line input drops the line breaks of a pasted list. */}
@@ -90,6 +97,7 @@ export const IngredientRow = observer(function IngredientRow({ form, item, rowNu
         <Touchable
           role='checkbox'
           aria-checked={item.confirmed}
+          disabled={item.confirmed && isBlankItem(item)}
           aria-label={`Confirm ingredient ${rowNumber}`}
           style={styles.checkbox}
           onPress={() => form.ingredients.update(item, { confirmed: !item.confirmed })}

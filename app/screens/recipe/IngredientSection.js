@@ -21,6 +21,7 @@ export const IngredientSection = observer(function IngredientSection({ recipe, s
   const formatRow = useIngredientFormatter(servings / recipe.servings)
   if (recipe.ingredients.length === 0) return null
 
+  const hasAmounts = recipe.ingredients.some(row => row.quantity !== null || row.unit !== null)
   return (
     <View>
       <SectionHeader title='Ingredients'>
@@ -34,7 +35,12 @@ export const IngredientSection = observer(function IngredientSection({ recipe, s
             </Text>
           ) : null}
           {rows.map((row, rowIndex) => (
-            <IngredientRow key={rowIndex} ingredientId={row.ingredientId} {...formatRow(row)} />
+            <IngredientRow
+              key={rowIndex}
+              ingredientId={row.ingredientId}
+              hasAmountColumn={hasAmounts}
+              {...formatRow(row)}
+            />
           ))}
         </View>
       ))}
@@ -42,7 +48,7 @@ export const IngredientSection = observer(function IngredientSection({ recipe, s
   )
 })
 
-const IngredientRow = observer(function IngredientRow({ ingredientId, amount, name, note, text }) {
+const IngredientRow = observer(function IngredientRow({ ingredientId, hasAmountColumn, amount, name, note, text }) {
   const styles = useStyles()
   const navigation = useNavigation()
   const { fontScale } = useWindowDimensions()
@@ -57,13 +63,15 @@ const IngredientRow = observer(function IngredientRow({ ingredientId, amount, na
       style={styles.row}
       onPress={() => navigation.push('Ingredient', { ingredientId })}
     >
-      <Text
-        variant='bodyBold'
-        color='primary'
-        style={[styles.amount, { minWidth: AMOUNT_COLUMN_WIDTH * Math.min(fontScale, 1.4) }]}
-      >
-        {amount}
-      </Text>
+      {hasAmountColumn && (
+        <Text
+          variant='bodyBold'
+          color='primary'
+          style={[styles.amount, { minWidth: AMOUNT_COLUMN_WIDTH * Math.min(fontScale, 1.4) }]}
+        >
+          {amount}
+        </Text>
+      )}
       <Text style={styles.name}>
         {name}
         {note ? <Text color='textMuted'>, {note}</Text> : null}

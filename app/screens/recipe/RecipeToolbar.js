@@ -13,6 +13,7 @@ import { formatRecipeText } from '../../domain/formatRecipeText'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { useIngredientFormatter } from '../../hooks/useIngredientFormatter'
 import { createStyles } from '../../style/createStyles'
+import { StatusBarScrim } from './StatusBarScrim'
 
 /** Round buttons over the cover, which become a bar with the title once the cover has scrolled away. */
 export const RecipeToolbar = observer(function RecipeToolbar({ recipe, servings, isOverCover }) {
@@ -41,9 +42,7 @@ export const RecipeToolbar = observer(function RecipeToolbar({ recipe, servings,
 
   return (
     <View style={[styles.toolbar, { paddingTop: insets.top + 8 }, !isOverCover && styles.solid]}>
-      {isOverCover && images.hasImage(recipe.imageUri) && (
-        <View style={[styles.statusBarScrim, { height: insets.top }]} />
-      )}
+      {isOverCover && images.hasImage(recipe.imageUri) && <StatusBarScrim />}
       <IconButton
         icon='arrow-left'
         label='Back'
@@ -91,11 +90,12 @@ export const RecipeToolbar = observer(function RecipeToolbar({ recipe, servings,
   )
 })
 
-const TOP_OVERLAY = { position: 'absolute', top: 0, left: 0, right: 0 }
-
 const useStyles = createStyles(colors => ({
   toolbar: {
-    ...TOP_OVERLAY,
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -105,6 +105,5 @@ const useStyles = createStyles(colors => ({
     pointerEvents: 'box-none',
   },
   solid: { backgroundColor: colors.surface, pointerEvents: 'auto' },
-  statusBarScrim: { ...TOP_OVERLAY, opacity: 0.6, backgroundColor: colors.background },
   title: { flex: 1 },
 }))

@@ -171,18 +171,19 @@ export class RecipeForm {
   }
 
   #pasteIngredients(item, text) {
-    const [firstLine, ...laterLines] = text.split(LINE_BREAK_PATTERN)
     if (text.length > MAX_PASTED_TEXT_LENGTH) {
       const message = `Paste up to ${MAX_PASTED_TEXT_LENGTH.toLocaleString('en-US')} characters at a time`
       this.errors.set(item.id, { message, inputName: 'name' })
       return
     }
 
-    const isReplaced = isBlankItem(item)
-    const rows = parseIngredientList(isReplaced ? [firstLine, ...laterLines] : laterLines)
-    const pastedItems = createIngredientItems(rows, this.#createId)
+    const lines = text.split(LINE_BREAK_PATTERN)
+    if (!isBlankItem(item)) this.updateIngredient(item, { name: lines.shift() })
+    const pastedItems = createIngredientItems(parseIngredientList(lines), this.#createId)
+    const replacement = isBlankItem(item) && pastedItems.find(({ kind }) => kind === 'ingredient')
+    // Taking over the blank row's id keeps the focused input mounted.
+    if (replacement) replacement.id = item.id
     this.ingredients.insert(pastedItems, item)
-    if (!isReplaced) this.updateIngredient(item, { name: firstLine })
-    else if (pastedItems.length > 0) this.ingredients.remove(item)
+    if (replacement) this.ingredients.remove(item)
   }
 }

@@ -51,7 +51,7 @@ export const scenes = [
     query: 'storage=full',
     async prepare(page) {
       await openEdit(page)
-      await page.getByLabel('Step 2', { exact: true }).click()
+      await page.getByRole('textbox', { name: 'Step 2' }).click()
       await pressButton(page, 'Save recipe')
     },
   },

@@ -1,0 +1,1 @@
+export const scenes = [{ name: 'failure-database', query: 'library=empty&database=broken' }]
