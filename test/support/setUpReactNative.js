@@ -17,6 +17,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Metro resolves this package to its source. Jest picks the CommonJS build, whose worklets capture all of React Native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'))
 
+// The same holds for this component, whose gesture callbacks become worklets only in the source.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+)
+
 // The test renderer has no native view handles, which the bottom sheet reports for each scroll view.
 const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!"
 const logWarning = console.warn

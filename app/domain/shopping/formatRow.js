@@ -15,9 +15,10 @@ const isCount = amount => hasAmount(amount) && (!amount.unit || getUnit(amount.u
  */
 export function formatRow({ amount, name, sourceRecipeIds }) {
   const wholeCount = Math.max(Math.ceil(amount.quantity - WHOLE_COUNT_TOLERANCE), 1)
-  const isRoundedUp = sourceRecipeIds.length > 0 && isCount(amount) && wholeCount > amount.quantity
-  const amountText = formatShoppingAmount(isRoundedUp ? { ...amount, quantity: wholeCount } : amount)
-  const neededText = isRoundedUp ? `${formatQuantityRange(amount)} needed` : ''
+  const isRounded = sourceRecipeIds.length > 0 && isCount(amount)
+  const amountText = formatShoppingAmount(isRounded ? { ...amount, quantity: wholeCount } : amount)
+  const neededText =
+    isRounded && wholeCount > amount.quantity + WHOLE_COUNT_TOLERANCE ? `${formatQuantityRange(amount)} needed` : ''
   return { amount: amountText, name, text: `${amountText} ${name}`.trim(), neededText }
 }
 

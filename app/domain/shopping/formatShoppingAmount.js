@@ -40,7 +40,8 @@ function splitMeasure(amount) {
   const mainQuantity =
     quantity < (MIN_SPLIT_QUANTITIES[unit] ?? 1) ? 0 : roundDown(quantity, unit === 'cup' ? QUARTER : 1)
   const remainder = convertTo({ quantity: quantity - mainQuantity, unit }, SMALLER_UNITS[unit])
-  if (isKitchenNumber(remainder)) return mainQuantity > 0 ? [{ quantity: mainQuantity, unit }, remainder] : [remainder]
+  if (isKitchenNumber(remainder))
+    return mainQuantity > 0 ? [{ quantity: mainQuantity, unit }, remainder] : splitMeasure(remainder)
   return [quantity > 1 ? { quantity: Number(quantity.toFixed(MAX_DECIMAL_COUNT)), unit } : amount]
 }
 

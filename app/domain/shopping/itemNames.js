@@ -70,7 +70,9 @@ function selectNamingItems(items, denotesIngredient) {
     return items.map(item => ({ ...item, customName: getSharedName(item) }))
   }
 
-  const { customName } = items.find(item => denotesIngredient(item.customName)) ?? items[0]
+  // The shortest name claims the least: "flour" also suits the row that was written as "farine de blé T55".
+  const shortestItems = [...items].sort((a, b) => splitWords(a.customName).length - splitWords(b.customName).length)
+  const { customName } = shortestItems.find(item => denotesIngredient(item.customName)) ?? items[0]
   return items.filter(item => isSameWord(item.customName, customName))
 }
 

@@ -7,10 +7,10 @@ const SIZE_WORDS = createWordSet(`
 `)
 
 const QUALITY_WORDS = createWordSet(`
-  additional aged assorted basic best boneless bulk chunky coarse creamy crunchy crusty cultivated favorite favourite
-  firm fresh fruity good hearty homemade imported lean leftover light live mature meaty mild more natural optional
-  organic overripe plain premium prepared pure quality raw real refrigerated regular reserved rich rindless ripe
-  salted seedless skinless smooth soft stale strong tender unblanched unbleached unblemished uncured unflavored
+  additional aged assorted basic best boneless bulk chunky coarse creamy crispy crunchy crusty cultivated favorite
+  favourite firm fresh fruity good hearty homemade imported lean leftover light live mature meaty mild more natural
+  optional organic overripe plain premium prepared pure quality raw real refrigerated regular reserved rich rindless
+  ripe salted seedless skinless smooth soft stale strong tender unblanched unbleached unblemished uncured unflavored
   unflavoured unpacked unrefined unsalted unsifted unsmoked unsweetened unwaxed whole young
 `)
 
@@ -20,8 +20,9 @@ const STATE_WORDS = createWordSet(`
 `)
 
 const NON_ENGLISH_WORDS = createWordSet(`
-  fraiche frais fresca fresco frisch frische frischer frisches gehackt gehackte gemahlen gemahlene gemahlener grand
-  grande gros gross grosse grosser grote klein kleine kleiner moulu petit petite verse
+  bio biologische fein fijne fondu fraiche frais fresca fresco frisch frische frischer frisches gehackt gehackte
+  gehackter gemahlen gemahlene gemahlener geraspte geriebener grand grande grattugiato grobes gros gross grosse
+  grosser grote klein kleine kleiner moulu moyen petit petite picada picado rape rapee t45 t55 t65 verse
 `)
 
 /** These never prevent a match, and they are left out of a new name. */
@@ -80,6 +81,7 @@ const NEUTRAL_PHRASES = [
   '(?:fat|salt) free',
   'part skim',
   'free range',
+  'pasture raised',
   '(?:store|shop) bought',
   'home made',
   'ready (?:made|rolled|to eat|to serve)',
@@ -93,8 +95,11 @@ const NEUTRAL_PHRASES = [
   'in (?:the|their) shells?',
   '(?:center|centre) cut',
   'hard (?:boiled|cooked)',
-  'of (?:your )?choice',
+  'of (?:your )?(?:choice|choosing)',
   'to taste',
+  'as (?:needed|required)',
+  'a gosto|al gusto|q b',
+  '(?:em|en) cubos',
 ]
 
 /** Neutral phrases whose words are not neutral alone: "low-fat milk" is milk, but "chicken fat" is not chicken. */

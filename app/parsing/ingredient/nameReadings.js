@@ -12,7 +12,8 @@ function getFirstAlternativeReadings(words) {
   const lastWords = words.slice(words.lastIndexOf('or') + 1)
   const readings = [2, 1].map(sharedWordCount => [...firstWords, ...lastWords.slice(-sharedWordCount)])
   // A longer last alternative can hold a noun that both share, and "peach or apricot jam" is not a peach.
-  return firstWords.length >= lastWords.length ? [...readings, firstWords] : readings
+  const isFirstComplete = firstWords.length >= lastWords.length || firstWords.at(-1) === lastWords.at(-1)
+  return isFirstComplete ? [...readings, firstWords] : readings
 }
 
 /** "Acme® tomato paste" reads as "tomato paste". */

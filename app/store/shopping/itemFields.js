@@ -9,6 +9,8 @@ import { parseIngredientLine } from '../../parsing/ingredient/parseIngredientLin
 import { getPurchaseName, normalizeLetterCase } from './purchaseName'
 
 const MAX_TYPED_LENGTH = 120
+// In a recipe, "2 garlic" and "1 Knoblauchzehe" count cloves.
+const IMPLIED_UNITS = new Map([['garlic', 'clove']])
 // A comma before a digit is a decimal separator, and one in brackets is part of a remark.
 const LIST_SEPARATOR_PATTERN = /[;\n]|,(?!\d|[^(]*\))/
 
@@ -22,11 +24,13 @@ function createFields({ name, writtenAmount, amount, ingredient }) {
 }
 
 export function getRecipeRowFields(row, scale, { getIngredient, matchIngredient }) {
+  const ingredient = getIngredient(row.ingredientId)
+  const impliedUnit = row.unit ? null : IMPLIED_UNITS.get(row.ingredientId)
   return createFields({
-    name: getPurchaseName(row, matchIngredient),
+    name: impliedUnit && row.quantity ? ingredient.name : getPurchaseName(row, matchIngredient),
     writtenAmount: createAmount(row),
-    amount: createAmount(scaleAmount(row, scale), getPackageSize(row)),
-    ingredient: getIngredient(row.ingredientId),
+    amount: createAmount(scaleAmount({ ...row, unit: row.unit ?? impliedUnit }, scale), getPackageSize(row)),
+    ingredient,
   })
 }
 
@@ -34,7 +38,8 @@ function parseTypedItem(text, matchIngredient) {
   const row = parseIngredientLine(text)
   const ingredient = matchIngredient(row.name, row.note, row.unit)
   // The parser reads "can opener" as one can.
-  const isPlainName = !row.name || (!ingredient && row.unit && !/[\d½¼¾]/.test(text))
+  const hasTypedAmount = row.quantity !== null && (!row.unit || /[\d½¼¾]/.test(text))
+  const isPlainName = !row.name || (!ingredient && !hasTypedAmount)
   if (isPlainName) return createFields({ name: text, writtenAmount: NO_AMOUNT, amount: NO_AMOUNT })
 
   const packageSize = getPackageSize(row)

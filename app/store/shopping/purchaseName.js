@@ -9,7 +9,7 @@ const CAPITALIZED_WORDS = createWordSet(`
 
 // Opening words that mean something in the kitchen and nothing in a shop.
 const KITCHEN_WORDS_PATTERN =
-  /^(?:(?:boiling|ice[- ]cold|cold|iced|warm|tepid|crispy|additional|more|your|favou?rite|each)\s+)+/i
+  /^(?:(?:boiling|ice[- ]cold|cold|iced|warm|tepid|crispy|additional|more|your|favou?rite)\s+)+/i
 
 /** "Olive Oil" becomes lowercase. "Dijon mustard" and the German "Zwiebeln" keep their capitals. */
 export function normalizeLetterCase(name, ingredient) {

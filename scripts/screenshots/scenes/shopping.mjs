@@ -1,4 +1,4 @@
-import { openRecipe, openTab, pressButton } from '../../support/previewActions.mjs'
+import { dragLeft, openRecipe, openTab, pressButton } from '../../support/previewActions.mjs'
 
 const LIST_QUERY = 'library=shopping'
 const LONG_PRESS_MS = 800
@@ -45,10 +45,7 @@ async function openChecklist(page, title) {
 
 async function dragRow(page, distance) {
   await openList(page)
-  const { x, y, width } = await getRow(page, 'potatoes').boundingBox()
-  await page.mouse.move(x + width - 30, y + 20)
-  await page.mouse.down()
-  await page.mouse.move(x + width - 30 - distance, y + 20, { steps: 12 })
+  await dragLeft(page, getRow(page, 'potatoes'), distance)
 }
 
 async function checkEverything(page) {

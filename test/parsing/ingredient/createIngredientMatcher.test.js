@@ -152,6 +152,7 @@ describe('preserved forms', () => {
 describe('alternatives and brands', () => {
   test.each([
     ['butter or margarine', 'butter'],
+    ['kosher salt or coarse rock salt', 'kosher-salt'],
     ['chicken or vegetable stock', 'chicken-stock'],
     ['red or white wine vinegar', 'red-wine-vinegar'],
   ])('"%s" matches its first alternative', (name, expectedId) => {
