@@ -77,9 +77,10 @@ export class IngredientStore {
     return this.byId.get(ingredientId)
   }
 
+  /** Skips unknown ids: a screen can still render a summary from before a merge. */
   getByIds(ingredientIds) {
     const { byId } = this
-    return ingredientIds.map(ingredientId => byId.get(ingredientId))
+    return ingredientIds.map(ingredientId => byId.get(ingredientId)).filter(Boolean)
   }
 
   createResolver() {

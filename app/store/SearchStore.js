@@ -10,6 +10,7 @@ import { toggleItem } from '../domain/search/toggleItem'
 import { SearchHistoryStore } from './SearchHistoryStore'
 
 const DEFAULT_SORT_ORDER = 'newest'
+const SORT_KEY_GETTERS = { name: entry => entry.titleText, time: entry => entry.summary.totalMin ?? Infinity }
 const MAX_SUGGESTED_RECIPE_COUNT = 8
 
 const cachedComputed = computed({ keepAlive: true })
@@ -23,8 +24,8 @@ export class SearchStore {
   #dependencies
   #index = null
 
-  constructor({ database, services, categories, ingredients, recipes }) {
-    this.#dependencies = { categories, ingredients, recipes }
+  constructor({ database, services, categories, home, ingredients, recipes }) {
+    this.#dependencies = { categories, home, ingredients, recipes }
     this.history = new SearchHistoryStore({ database, services })
     recipes.addChangeListener(change => this.#updateIndex(change))
     makeObservable(this, {
@@ -33,6 +34,7 @@ export class SearchStore {
       selectedFilters: observableRef,
       filters: cachedComputed,
       filteredSummaries: cachedComputed,
+      sortedEntries: cachedComputed,
       sortedSummaries: cachedComputed,
       ingredientGroups: computed,
       setQuery: action,
@@ -58,19 +60,22 @@ export class SearchStore {
   }
 
   get filteredSummaries() {
-    const { recipes } = this.#dependencies
-    return filterRecipes(recipes.summaries, this.filters, {
-      findRecipeIds: ingredientId => this.findRecipeIds(ingredientId),
-      getSeason: summary => recipes.getSeason(summary),
-    })
+    const { ratedRecipes } = this.#dependencies.home
+    return filterRecipes(ratedRecipes, this.filters, ingredientId => this.#findSummaries(ingredientId))
   }
 
-  get sortedSummaries() {
-    if (this.sortOrder === 'newest') return this.filteredSummaries
-    if (this.sortOrder === 'time') return sortByKey(this.filteredSummaries, summary => summary.totalMin ?? Infinity)
-
+  /** The index entries of `filteredSummaries`, in the sort order. */
+  get sortedEntries() {
     const index = this.#getIndex()
-    return sortByKey(this.filteredSummaries, summary => index.getTitleText(summary.id))
+    const entries = this.filteredSummaries.map(summary => index.getEntry(summary.id))
+    const getSortKey = SORT_KEY_GETTERS[this.sortOrder]
+    return getSortKey ? sortByKey(entries, getSortKey) : entries
+  }
+
+  /** The default order needs no index, so Search opens without building it. */
+  get sortedSummaries() {
+    if (this.sortOrder === DEFAULT_SORT_ORDER) return this.filteredSummaries
+    return this.sortedEntries.map(entry => entry.summary)
   }
 
   get suggestedSummaries() {
@@ -81,7 +86,7 @@ export class SearchStore {
     const { all, includeVarieties } = this.#dependencies.ingredients
     const index = this.#getIndex()
     return groupIngredients(all, ingredientId =>
-      includeVarieties([ingredientId]).some(id => index.getRecipeIds(id).length > 0),
+      includeVarieties([ingredientId]).some(id => index.getIngredientEntries(id).length > 0),
     )
   }
 
@@ -122,22 +127,30 @@ export class SearchStore {
     if (toSearchText(query) === '') return { matches: this.sortedSummaries, getMatchedIngredientIds: () => [] }
 
     const { ingredients } = this.#dependencies
-    return searchRecipes(this.sortedSummaries, query, {
+    return searchRecipes(this.sortedEntries, query, {
       index: this.#getIndex(),
       findIngredientIds: (word, words) =>
         ingredients.includeVarieties(ingredients.findByWord(word, words).map(({ id }) => id)),
     })
   }
 
-  /** Returns the set of ids of the recipes that use an ingredient or one of its varieties. */
-  findRecipeIds(ingredientId) {
+  /** Counts the recipes that use an ingredient or one of its varieties. */
+  countRecipesWithIngredient(ingredientId) {
+    return this.#findEntries(ingredientId).size
+  }
+
+  /** Returns the summaries that use an ingredient or one of its varieties, newest first. */
+  findRecipesWithIngredient(ingredientId) {
+    const summaries = this.#findSummaries(ingredientId)
+    return this.#dependencies.recipes.summaries.filter(summary => summaries.has(summary))
+  }
+
+  #findEntries(ingredientId) {
     return this.#getIndex().findByIngredients(this.#dependencies.ingredients.includeVarieties([ingredientId]))
   }
 
-  /** Returns the summaries that findRecipeIds selects, newest first. */
-  findRecipesWithIngredient(ingredientId) {
-    const recipeIds = this.findRecipeIds(ingredientId)
-    return this.#dependencies.recipes.summaries.filter(({ id }) => recipeIds.has(id))
+  #findSummaries(ingredientId) {
+    return new Set([...this.#findEntries(ingredientId)].map(entry => entry.summary))
   }
 
   /** Builds the index on first use, which keeps it out of start-up. */

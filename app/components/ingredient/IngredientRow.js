@@ -17,7 +17,7 @@ export const IngredientRow = observer(function IngredientRow({ ingredient, label
   const illustrationId = getIngredientIllustrationId(ingredient)
   const { background } = useIllustrationTint(illustrationId)
   const { id, displayName, shoppingCategory } = ingredient
-  const recipeCount = search.findRecipeIds(id).size
+  const recipeCount = search.countRecipesWithIngredient(id)
   const isInSeason = isIngredientInSeason(ingredient, calendar.seasonMonth)
   const details = [
     label === displayName ? formatShoppingCategory(shoppingCategory) : `Also called ${label}`,

@@ -1,3 +1,6 @@
+import { MAX_INGREDIENT_COUNT } from '../limits'
+import { groupByKey } from '../search/groupByKey'
+
 const MAX_ROW_LENGTH = 10
 
 /** Orders by score, then by the number of ingredients in season. */
@@ -5,16 +8,11 @@ const compareSeasons = (first, second) => second.score - first.score || second.i
 
 /** Returns the in-season recipes, best first. A library has few distinct ratings, so only those are sorted. */
 function rankInSeasonRecipes(ratedRecipes) {
-  const groupsByRating = new Map()
-  ratedRecipes.forEach(recipe => {
-    if (recipe.season.status !== 'inSeason') return
-    const rating = `${recipe.season.inSeasonCount}/${recipe.season.seasonalCount}`
-    if (groupsByRating.has(rating)) groupsByRating.get(rating).push(recipe)
-    else groupsByRating.set(rating, [recipe])
-  })
-  return [].concat(
-    ...[...groupsByRating.values()].sort(([first], [second]) => compareSeasons(first.season, second.season)),
-  )
+  const inSeasonRecipes = ratedRecipes.filter(recipe => recipe.season.status === 'inSeason')
+  // One number for each pair of counts.
+  const getRating = ({ season }) => season.seasonalCount * (MAX_INGREDIENT_COUNT + 1) + season.inSeasonCount
+  const groups = [...groupByKey(inSeasonRecipes, getRating).values()]
+  return [].concat(...groups.sort(([first], [second]) => compareSeasons(first.season, second.season)))
 }
 
 function takeRow(ratedRecipes, predicate) {
@@ -26,13 +24,11 @@ function takeRow(ratedRecipes, predicate) {
 }
 
 function createCategorySections(seasonalRecipes, categories) {
-  const rowsByCategoryId = new Map(categories.map(({ id }) => [id, []]))
-  seasonalRecipes.forEach(recipe => rowsByCategoryId.get(recipe.summary.categoryId)?.push(recipe))
-
+  const recipesByCategoryId = groupByKey(seasonalRecipes, recipe => recipe.summary.categoryId)
   return categories.map(({ id, name }) => ({
     key: id,
     title: name,
-    recipes: rowsByCategoryId.get(id).slice(0, MAX_ROW_LENGTH),
+    recipes: recipesByCategoryId.get(id)?.slice(0, MAX_ROW_LENGTH) ?? [],
     filters: { categoryIds: [id], isInSeason: true },
   }))
 }

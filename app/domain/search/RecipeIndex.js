@@ -1,71 +1,76 @@
-import { getCharacterMask, findSimilarTerms } from './editDistance'
+import { findSimilarTerms, getCharacterMask } from './editDistance'
 import { splitWords, toSearchText } from './searchText'
 
-const NO_IDS = []
+const NO_ENTRIES = []
 
-const excludeId = (recipeIds, recipeId) => recipeIds.filter(id => id !== recipeId)
+const excludeEntry = (entries, entry) => entries.filter(other => other !== entry)
+const uniteLists = lists => new Set(NO_ENTRIES.concat(...lists))
 
-/** An inverted index of recipe summaries by title word and by ingredient, updated one recipe at a time. */
+/**
+ * An inverted index of recipes by title word and by ingredient, updated one recipe at a time. It holds an entry,
+ * `{ summary, titleText }`, for each recipe, where `titleText` is the title as toSearchText gives it.
+ */
 export class RecipeIndex {
   #entriesById = new Map()
+  #entriesByIngredientId = new Map()
   #terms = []
   #termsByWord = new Map()
-  #recipeIdsByIngredientId = new Map()
 
   constructor(summaries) {
-    for (const summary of summaries) this.add(summary)
+    summaries.forEach(summary => this.add(summary))
   }
 
   /** The index must not already hold `summary.id`. */
-  add({ id, title, ingredientIds }) {
-    const titleText = toSearchText(title)
-    this.#entriesById.set(id, { titleText, ingredientIds })
-    for (const word of splitWords(titleText)) (this.#termsByWord.get(word) ?? this.#addTerm(word)).recipeIds.push(id)
+  add(summary) {
+    const entry = { summary, titleText: toSearchText(summary.title) }
+    this.#entriesById.set(summary.id, entry)
+    splitWords(entry.titleText).forEach(word =>
+      (this.#termsByWord.get(word) ?? this.#addTerm(word)).entries.push(entry),
+    )
 
-    const recipeIdsByIngredientId = this.#recipeIdsByIngredientId
-    for (const ingredientId of ingredientIds) {
-      const recipeIds = recipeIdsByIngredientId.get(ingredientId)
-      if (recipeIds) recipeIds.push(id)
-      else recipeIdsByIngredientId.set(ingredientId, [id])
-    }
+    const entriesByIngredientId = this.#entriesByIngredientId
+    summary.ingredientIds.forEach(ingredientId => {
+      const entries = entriesByIngredientId.get(ingredientId)
+      if (entries) entries.push(entry)
+      else entriesByIngredientId.set(ingredientId, [entry])
+    })
   }
 
   /** Does nothing for an unknown `recipeId`. */
   remove(recipeId) {
-    const entry = this.#entriesById.get(recipeId)
+    const entry = this.getEntry(recipeId)
     if (!entry) return
 
     this.#entriesById.delete(recipeId)
     for (const word of splitWords(entry.titleText)) {
       const term = this.#termsByWord.get(word)
-      term.recipeIds = excludeId(term.recipeIds, recipeId)
+      term.entries = excludeEntry(term.entries, entry)
     }
-    for (const ingredientId of entry.ingredientIds) {
-      this.#recipeIdsByIngredientId.set(ingredientId, excludeId(this.getRecipeIds(ingredientId), recipeId))
+    for (const ingredientId of entry.summary.ingredientIds) {
+      this.#entriesByIngredientId.set(ingredientId, excludeEntry(this.getIngredientEntries(ingredientId), entry))
     }
   }
 
-  /** Returns the recipe's title as toSearchText gives it. */
-  getTitleText(recipeId) {
-    return this.#entriesById.get(recipeId).titleText
+  getEntry(recipeId) {
+    return this.#entriesById.get(recipeId)
   }
 
-  getRecipeIds(ingredientId) {
-    return this.#recipeIdsByIngredientId.get(ingredientId) ?? NO_IDS
+  getIngredientEntries(ingredientId) {
+    return this.#entriesByIngredientId.get(ingredientId) ?? NO_ENTRIES
   }
 
-  /** Returns the set of ids of the recipes that use at least one of `ingredientIds`. */
+  /** Returns the set of entries that use at least one of `ingredientIds`. */
   findByIngredients(ingredientIds) {
-    return new Set(NO_IDS.concat(...ingredientIds.map(ingredientId => this.getRecipeIds(ingredientId))))
+    return uniteLists(ingredientIds.map(ingredientId => this.getIngredientEntries(ingredientId)))
   }
 
-  /** Returns the set of ids of the recipes with a title word that is a permitted misspelling of `queryWord`. */
+  /** Returns the set of entries with a title word that is a permitted misspelling of `queryWord`. */
   findBySimilarWord(queryWord) {
-    return new Set(findSimilarTerms(this.#terms, queryWord).flatMap(term => term.recipeIds))
+    return uniteLists(findSimilarTerms(this.#terms, queryWord).map(term => term.entries))
   }
 
   #addTerm(word) {
-    const term = { word, characterMask: getCharacterMask(word), recipeIds: [] }
+    const term = { word, characterMask: getCharacterMask(word), entries: [] }
     this.#terms.push(term)
     this.#termsByWord.set(word, term)
     return term

@@ -1,5 +1,6 @@
 import { singularizeWord } from '../inflection'
 import { findSimilarTerms, getCharacterMask } from './editDistance'
+import { groupByKey } from './groupByKey'
 import { splitWords, toSearchText } from './searchText'
 
 // A shorter word is too often one edit from an unrelated food: "soup" and "sour cream".
@@ -8,48 +9,52 @@ const MIN_MISSPELLED_WORD_LENGTH = 6
 /** Also completes a plural that lacks its last letter, so that "cherrie" gives "cherry". */
 const getSingular = word => singularizeWord(word.endsWith('s') ? word : `${word}s`)
 
-const isSameWord = (nameWord, queryWord) => nameWord === queryWord || nameWord === getSingular(queryWord)
-const isWordStart = (nameWord, queryWord) => nameWord.startsWith(queryWord) || isSameWord(nameWord, queryWord)
+/**
+ * Returns the occurrences of each word in the names and aliases. An alias counts only when the query has all of its
+ * `requiredWords`, so that "salad" does not find "salad tomato".
+ */
+function indexOccurrences(ingredients) {
+  const occurrences = []
+  function addName(ingredient, name, isAlias) {
+    const words = splitWords(toSearchText(name))
+    const requiredWords = isAlias && words.length > 1 ? words : null
+    words.forEach(word => occurrences.push({ word, ingredient, requiredWords }))
+  }
 
-function createEntry(ingredient) {
-  const nameWords = splitWords(toSearchText(ingredient.displayName))
-  return { ingredient, nameWords, text: ` ${nameWords.join(' ')} ${toSearchText(ingredient.aliases.join(' '))}` }
-}
-
-function createTerms(entries) {
-  return entries.flatMap(entry => entry.nameWords.map(word => ({ word, characterMask: getCharacterMask(word), entry })))
-}
-
-/** An alias counts only when the query has all of its words, so that "salad" does not find "salad tomato". */
-function getMatchableWords({ ingredient, nameWords }, queryWords) {
-  const isInQuery = aliasWord => queryWords.some(queryWord => isWordStart(aliasWord, queryWord))
-  const aliases = ingredient.aliases.map(alias => splitWords(toSearchText(alias)))
-  return nameWords.concat(...aliases.filter(aliasWords => aliasWords.every(isInQuery)))
+  ingredients.forEach(ingredient => {
+    addName(ingredient, ingredient.displayName, false)
+    ingredient.aliases.forEach(alias => addName(ingredient, alias, true))
+  })
+  return groupByKey(occurrences, occurrence => occurrence.word)
 }
 
 /**
  * Returns `findIngredients(queryWord, queryWords)`, which lists the ingredients that one word of a query names: those
- * with that word in their name, otherwise those with a word that it starts, otherwise those with a similar word.
+ * with that word in their name, otherwise those with a word that it starts, otherwise those with a similar word that
+ * has the same first letter. An ingredient can be listed twice.
  */
 export function createIngredientFinder(ingredients) {
-  const entries = ingredients.map(createEntry)
-  let terms = null
+  const occurrencesByWord = indexOccurrences(ingredients)
+  const allTerms = [...occurrencesByWord.keys()].map(word => ({ word, characterMask: getCharacterMask(word) }))
+  const termsByInitial = groupByKey(allTerms, term => term.word[0])
 
-  function findEntries(queryWord, queryWords) {
-    const [wordStart, singularStart] = [` ${queryWord}`, ` ${getSingular(queryWord)}`]
-    const candidates = entries
-      .filter(({ text }) => text.includes(wordStart) || text.includes(singularStart))
-      .map(entry => ({ entry, words: getMatchableWords(entry, queryWords) }))
+  return function findIngredients(queryWord, queryWords) {
+    const querySingulars = queryWords.map(getSingular)
+    const isInQuery = word => querySingulars.includes(word) || queryWords.some(other => word.startsWith(other))
+    const isUsable = ({ requiredWords }) =>
+      !requiredWords || (requiredWords.length <= queryWords.length && requiredWords.every(isInQuery))
+    const getIngredients = terms =>
+      terms
+        .flatMap(({ word }) => occurrencesByWord.get(word) ?? [])
+        .filter(isUsable)
+        .map(occurrence => occurrence.ingredient)
 
-    for (const isMatch of [isSameWord, isWordStart]) {
-      const matches = candidates.filter(({ words }) => words.some(word => isMatch(word, queryWord)))
-      if (matches.length > 0) return matches
-    }
-    if (queryWord.length < MIN_MISSPELLED_WORD_LENGTH) return []
+    const exactMatches = getIngredients([{ word: queryWord }, { word: getSingular(queryWord) }])
+    if (exactMatches.length > 0) return exactMatches
 
-    terms ??= createTerms(entries)
-    return findSimilarTerms(terms, queryWord)
+    const terms = termsByInitial.get(queryWord[0]) ?? []
+    const prefixMatches = getIngredients(terms.filter(term => term.word.startsWith(queryWord)))
+    if (prefixMatches.length > 0 || queryWord.length < MIN_MISSPELLED_WORD_LENGTH) return prefixMatches
+    return getIngredients(findSimilarTerms(terms, queryWord))
   }
-
-  return (queryWord, queryWords) => findEntries(queryWord, queryWords).map(({ entry }) => entry.ingredient)
 }

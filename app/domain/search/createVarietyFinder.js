@@ -1,16 +1,13 @@
+import { groupByKey } from './groupByKey'
+
 /** Returns `includeVarieties(ingredientIds)`, which adds the ids of their varieties at any depth. */
 export function createVarietyFinder(ingredients) {
-  const varietyIdsByParentId = new Map()
-  for (const { id, parentId } of ingredients) {
-    if (!parentId) continue
-    if (!varietyIdsByParentId.has(parentId)) varietyIdsByParentId.set(parentId, [])
-    varietyIdsByParentId.get(parentId).push(id)
-  }
+  const varietiesByParentId = groupByKey(ingredients, ingredient => ingredient.parentId)
 
   return function includeVarieties(ingredientIds) {
-    // A Set's iterator also visits the elements that are added during iteration.
+    // forEach also visits the elements that are added to the Set during iteration.
     const allIds = new Set(ingredientIds)
-    for (const id of allIds) varietyIdsByParentId.get(id)?.forEach(varietyId => allIds.add(varietyId))
+    allIds.forEach(id => varietiesByParentId.get(id)?.forEach(variety => allIds.add(variety.id)))
     return [...allIds]
   }
 }

@@ -43,22 +43,25 @@ export function getCharacterMask(word) {
   return mask
 }
 
-function hasAtMostBits(mask, maxBitCount) {
-  for (let bitCount = 0; bitCount < maxBitCount; bitCount++) mask &= mask - 1
-  return mask === 0
-}
-
 /**
  * Returns the `terms`, each `{ word, characterMask }`, whose word is a permitted misspelling of `queryWord`. An edit
- * removes at most one distinct character and adds at most one, so the masks reject most terms without a comparison.
+ * removes at most one distinct character, so the masks reject most terms without a comparison.
  */
 export function findSimilarTerms(terms, queryWord) {
   const maxDistance = getMaxDistance(queryWord)
   if (maxDistance === 0) return []
 
   const queryMask = getCharacterMask(queryWord)
+  function hasFewCharacters(mask) {
+    // `mask & (mask - 1)` clears the lowest set bit.
+    const remainingMask = mask & (mask - 1)
+    return remainingMask === 0 || (maxDistance === 2 && (remainingMask & (remainingMask - 1)) === 0)
+  }
+
   return terms.filter(
-    ({ word, characterMask }) =>
-      hasAtMostBits(queryMask ^ characterMask, 2 * maxDistance) && isWithinDistance(queryWord, word, maxDistance),
+    term =>
+      hasFewCharacters(queryMask & ~term.characterMask) &&
+      hasFewCharacters(term.characterMask & ~queryMask) &&
+      isWithinDistance(queryWord, term.word, maxDistance),
   )
 }

@@ -7,17 +7,24 @@ export function hasActiveFilter({ ingredientIds, categoryIds, maxMinutes, isInSe
 }
 
 /**
- * Returns the `summaries` that pass every filter. `findRecipeIds(ingredientId)` gives the set of recipes that use an
- * ingredient or one of its varieties, and `getSeason(summary)` the result of getRecipeSeason.
+ * Returns the summaries of the `ratedRecipes` (see rateRecipes) that pass every filter. `findSummaries(ingredientId)`
+ * gives the set of summaries that use an ingredient or one of its varieties.
  */
-export function filterRecipes(summaries, filters, { findRecipeIds, getSeason }) {
+export function filterRecipes(ratedRecipes, filters, findSummaries) {
   const { ingredientIds, categoryIds, maxMinutes, isInSeason, isFavorite } = filters
   const predicates = [
-    isFavorite && (summary => summary.isFavorite),
-    categoryIds.length > 0 && (summary => categoryIds.includes(summary.categoryId)),
-    maxMinutes !== null && (summary => summary.totalMin !== null && summary.totalMin <= maxMinutes),
-    ...ingredientIds.map(findRecipeIds).map(recipeIds => summary => recipeIds.has(summary.id)),
-    isInSeason && (summary => getSeason(summary).status !== 'outOfSeason'),
+    isFavorite && (({ summary }) => summary.isFavorite),
+    isInSeason && (({ season }) => season.status !== 'outOfSeason'),
+    categoryIds.length > 0 && (({ summary }) => categoryIds.includes(summary.categoryId)),
+    maxMinutes !== null && (({ summary }) => summary.totalMin !== null && summary.totalMin <= maxMinutes),
+    ...ingredientIds.map(findSummaries).map(
+      summaries =>
+        ({ summary }) =>
+          summaries.has(summary),
+    ),
   ]
-  return predicates.filter(Boolean).reduce((matches, predicate) => matches.filter(predicate), summaries)
+  return predicates
+    .filter(Boolean)
+    .reduce((matches, predicate) => matches.filter(predicate), ratedRecipes)
+    .map(({ summary }) => summary)
 }

@@ -1,58 +1,70 @@
 import { splitWords, toSearchText } from './searchText'
 
-const RANKS = { exact: 0, prefix: 1, wordPrefix: 2, substring: 3, fuzzy: 4, ingredient: 5, none: 6 }
+const RANKS = { exact: 0, prefix: 1, wordPrefix: 2, substring: 3, fuzzy: 4, ingredient: 5 }
 
-// A shorter query starts the name of some ingredient in nearly every recipe.
+// A shorter query or word starts the name of some ingredient in nearly every recipe.
 const MIN_INGREDIENT_QUERY_LENGTH = 3
+const MIN_INGREDIENT_WORD_LENGTH = 2
 
-/** Returns `(recipeId, titleText) => rank` for one query word. */
-function createWordRanker(word, ingredientIds, index) {
-  const wordStart = ` ${word}`
-  const similarRecipeIds = index.findBySimilarWord(word)
-  const ingredientRecipeIds = index.findByIngredients(ingredientIds)
+/**
+ * A recipe that does not start with the query ranks as its worst word does. Every word of `criteria` must be known to
+ * match `entry`. A query of one letter ranks the whole library, so this function calls no other.
+ */
+function getRank(entry, queryText, criteria) {
+  const { titleText } = entry
+  if (titleText.startsWith(queryText)) return titleText === queryText ? RANKS.exact : RANKS.prefix
 
-  return function getWordRank(recipeId, titleText) {
-    if (titleText.includes(word)) {
-      return titleText.startsWith(word) || titleText.includes(wordStart) ? RANKS.wordPrefix : RANKS.substring
-    }
-    if (similarRecipeIds.has(recipeId)) return RANKS.fuzzy
-    return ingredientRecipeIds.has(recipeId) ? RANKS.ingredient : RANKS.none
+  let rank = RANKS.wordPrefix
+  for (let index = 0; index < criteria.length; index++) {
+    const { word, wordStart, similarEntries } = criteria[index]
+    if (titleText.includes(wordStart)) continue
+
+    const wordIndex = titleText.indexOf(word)
+    if (wordIndex > 0 && rank < RANKS.substring) rank = RANKS.substring
+    if (wordIndex >= 0) continue
+    if (!similarEntries.has(entry)) return RANKS.ingredient
+    rank = RANKS.fuzzy
   }
+  return rank
 }
 
 /**
- * Returns `{ matches, getMatchedIngredientIds }`. `matches` are the `summaries` that match every word of `query`, best
- * first and otherwise in their given order. `getMatchedIngredientIds(summary)` lists an ingredient for each word that
- * its title lacks. `findIngredientIds(word, words)` gives the ingredients that a word denotes.
+ * Searches `entries` of `index` and returns `{ matches, getMatchedIngredientIds }`. `matches` are the summaries that
+ * match every word of `query`, best first and otherwise in their given order. `getMatchedIngredientIds(summary)` lists
+ * an ingredient for each word that the title lacks. `findIngredientIds(word, words)` gives a word's ingredients.
  */
-export function searchRecipes(summaries, query, { index, findIngredientIds }) {
+export function searchRecipes(entries, query, { index, findIngredientIds }) {
   const queryText = toSearchText(query)
   const words = [...new Set(splitWords(queryText))]
-  const criteria = words.map(word => {
-    const ingredientIds = queryText.length >= MIN_INGREDIENT_QUERY_LENGTH ? findIngredientIds(word, words) : []
-    return { ingredientIds, getWordRank: createWordRanker(word, ingredientIds, index) }
-  })
+  const criteria = []
+  let matchingEntries = entries
 
-  function getRank(recipeId) {
-    const titleText = index.getTitleText(recipeId)
-    let rank = RANKS.wordPrefix
-    for (let wordIndex = 0; wordIndex < criteria.length; wordIndex++) {
-      const wordRank = criteria[wordIndex].getWordRank(recipeId, titleText)
-      if (wordRank === RANKS.none) return wordRank
-      if (wordRank > rank) rank = wordRank
-    }
-    if (!titleText.startsWith(queryText)) return rank
-    return titleText === queryText ? RANKS.exact : RANKS.prefix
+  for (const word of words) {
+    if (matchingEntries.length === 0) break
+
+    const canNameIngredient =
+      queryText.length >= MIN_INGREDIENT_QUERY_LENGTH && word.length >= MIN_INGREDIENT_WORD_LENGTH
+    const ingredientIds = canNameIngredient ? findIngredientIds(word, words) : []
+    const ingredientEntries = index.findByIngredients(ingredientIds)
+    const similarEntries = index.findBySimilarWord(word)
+    criteria.push({ word, wordStart: ` ${word}`, ingredientIds, similarEntries })
+    matchingEntries = matchingEntries.filter(
+      entry => entry.titleText.includes(word) || similarEntries.has(entry) || ingredientEntries.has(entry),
+    )
   }
 
   function getMatchedIngredientIds(summary) {
+    const entry = index.getEntry(summary.id)
+    // A list can render a row once more after its recipe is deleted.
+    if (!entry) return []
+
     const matchedIds = criteria
-      .filter(({ getWordRank }) => getWordRank(summary.id, index.getTitleText(summary.id)) === RANKS.ingredient)
+      .filter(({ word, similarEntries }) => !entry.titleText.includes(word) && !similarEntries.has(entry))
       .map(({ ingredientIds }) => ingredientIds.find(id => summary.ingredientIds.includes(id)))
     return [...new Set(matchedIds)]
   }
 
   const summariesByRank = Object.values(RANKS).map(() => [])
-  summaries.forEach(summary => summariesByRank[getRank(summary.id)].push(summary))
-  return { matches: [].concat(...summariesByRank.slice(0, RANKS.none)), getMatchedIngredientIds }
+  matchingEntries.forEach(entry => summariesByRank[getRank(entry, queryText, criteria)].push(entry.summary))
+  return { matches: [].concat(...summariesByRank), getMatchedIngredientIds }
 }

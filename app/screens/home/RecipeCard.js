@@ -9,7 +9,7 @@ import { SeasonBadge } from '../../components/recipe/SeasonBadge'
 import { formatMinutes } from '../../domain/recipeTime'
 import { RADIUS } from '../../style/tokens'
 
-export const CARD_WIDTHS = { large: 264, small: 132 }
+export const CARD_WIDTHS = { large: 264, small: 140 }
 const COVER_HEIGHTS = { large: 172, small: 112, horizontal: 84 }
 
 /** Opens a recipe of rateRecipes. `variant` is a key of COVER_HEIGHTS; 'horizontal' has its cover beside the text. */

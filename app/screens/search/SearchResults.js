@@ -50,7 +50,7 @@ export const SearchResults = observer(function SearchResults({ query, onOpenReci
       keyExtractor={summary => summary.id}
       renderItem={renderRow}
       ListHeaderComponent={matches.length > 0 ? header : null}
-      ListEmptyComponent={NoResults}
+      ListEmptyComponent={<NoResults />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
