@@ -60,7 +60,7 @@ describe('running', () => {
     await app.press('Next')
 
     await app.press('Start 10 min timer')
-    await app.press(/^(All timers|Timer options)/)
+    await app.press('1 more, all timers')
 
     expect(screen.getByRole('button', { name: /^14:00, Step 1/ })).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: /^10:00, Step 2/ })).toBeOnTheScreen()

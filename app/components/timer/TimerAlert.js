@@ -47,7 +47,7 @@ const AlertContent = observer(function AlertContent({ timer }) {
         <View style={styles.texts}>
           <Text variant='bodyBold'>{name}</Text>
           {recipeTitle && (
-            <Text variant='caption' numberOfLines={2}>
+            <Text variant='caption' numberOfLines={1}>
               {recipeTitle}
             </Text>
           )}

@@ -50,13 +50,18 @@ export const TimerRow = observer(function TimerRow({ timer, hiddenCount, onOpenS
       </Touchable>
       <IconButton icon={actionIcon} label={`${actionTitle} ${name}`} color={colors.control} onPress={actions[action]} />
       <Touchable
-        aria-label={hiddenCount > 0 ? `All timers, ${hiddenCount} more` : 'Timer options'}
+        aria-label={hiddenCount > 0 ? `${hiddenCount} more, all timers` : 'Timer options'}
         style={styles.options}
         onPress={onOpenSheet}
       >
         {hiddenCount > 0 ? (
-          <Text variant='bodyBold' color={colors.icon} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            +{hiddenCount}
+          <Text
+            variant='captionBold'
+            color={colors.icon}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.count}
+          >
+            {hiddenCount} more
           </Text>
         ) : (
           <Icon name='dots-vertical' color={colors.control} />
@@ -72,5 +77,6 @@ const useStyles = createStyles(colors => ({
   summary: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 14 },
   time: { fontVariant: ['tabular-nums'] },
   name: { flex: 1 },
+  count: { paddingRight: 14 },
   options: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 }))

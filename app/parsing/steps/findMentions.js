@@ -2,9 +2,9 @@ import { tokenize } from '../../domain/quantities/text/tokenize'
 import { getStem } from './ingredientPhrases'
 import { isIngredientUse } from './isIngredientUse'
 import { readQualifier } from './readQualifier'
+import { isWord } from './stepWords'
 
 const MAX_PHRASE_WORD_COUNT = 5
-const WORD_PATTERN = /^\p{L}/u
 
 function readLongestPhrase(stems, start, candidatesByKey) {
   let phrase = null
@@ -21,7 +21,7 @@ function readLongestPhrase(stems, start, candidatesByKey) {
 }
 
 function findPhrases(tokens, candidatesByKey) {
-  const stems = tokens.map(({ word }) => (WORD_PATTERN.test(word) ? getStem(word) : null))
+  const stems = tokens.map(({ word }) => (isWord(word) ? getStem(word) : null))
   const phrases = []
   let index = 0
   while (index < stems.length) {

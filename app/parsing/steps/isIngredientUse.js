@@ -1,9 +1,15 @@
 import { PART_WORDS } from '../ingredient/descriptorWords'
 import { isFoodWord } from '../ingredient/nameTerm'
 import { getStem } from './ingredientPhrases'
-import { COMPOUND_NOUNS, FUNCTION_WORDS, INGREDIENT_VERBS, TAP_WATER_WORDS, VERB_COMPLEMENTS } from './stepWords'
+import {
+  COMPOUND_NOUNS,
+  FUNCTION_WORDS,
+  INGREDIENT_VERBS,
+  isWord,
+  TAP_WATER_WORDS,
+  VERB_COMPLEMENTS,
+} from './stepWords'
 
-const LETTER_PATTERN = /^\p{L}/u
 const TAP_WATER_CONTEXT_TOKEN_COUNT = 6
 
 const getWords = (tokens, start, end) => tokens.slice(Math.max(start, 0), end).map(token => token.word)
@@ -29,8 +35,7 @@ function isUnlistedSeasoning(tokens, { start, end, rows }, { getIngredient }) {
   return getWords(tokens, start - 2, end).join(' ') === 'salt and pepper' && rows.every(isVegetable)
 }
 
-const isModifier = (word = '') =>
-  LETTER_PATTERN.test(word) && !FUNCTION_WORDS.has(word) && !PART_WORDS.has(word) && isFoodWord(word)
+const isModifier = (word = '') => isWord(word) && !FUNCTION_WORDS.has(word) && !PART_WORDS.has(word) && isFoodWord(word)
 
 /** With a neighbouring word, the phrase can name a food that the recipe does not list: "peanut butter" for butter. */
 function namesOtherFood(tokens, { start, end, rows }, { matchIngredient, getIngredient }) {

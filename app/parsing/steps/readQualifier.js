@@ -2,13 +2,12 @@ import { singularizeWord } from '../../domain/inflection'
 import { readAmount, startsWithNumber } from '../../domain/quantities/text/readAmount'
 import { readUnit } from '../../domain/quantities/text/readUnit'
 import { isFoodWord } from '../ingredient/nameTerm'
-import { LINKING_WORDS, PORTION_WORDS, SUPPLEMENT_WORDS } from './stepWords'
+import { isWord, LINKING_WORDS, PORTION_WORDS, SUPPLEMENT_WORDS } from './stepWords'
 
 // "1 1/2 fl. oz." has eight tokens.
 const MAX_AMOUNT_TOKEN_COUNT = 8
 const MAX_QUALIFIER_TOKEN_COUNT = 20
 const ARTICLES = ['a', 'an']
-const LETTER_PATTERN = /^[a-z]/
 
 /** Returns the longest amount that ends before the token at `end`, with its `start`, or null. */
 function readAmountBefore(tokens, end) {
@@ -20,7 +19,7 @@ function readAmountBefore(tokens, end) {
   return null
 }
 
-const isDescriptor = word => word !== 'and' && LETTER_PATTERN.test(word) && !isFoodWord(word)
+const isDescriptor = word => word !== 'and' && isWord(word) && !isFoodWord(word)
 
 /** Skips the equivalent in "1 cup (120 g) flour". Returns the index of its opening bracket, or -1. */
 function findOpeningBracket(tokens, closingIndex) {

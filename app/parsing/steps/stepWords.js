@@ -48,3 +48,8 @@ export const TAP_WATER_WORDS = createWordSet('cover drain fill pot rinse salted 
 
 /** Staples that a recipe can add anew in several steps. Other foods are the same pieces in every step. */
 export const STAPLE_NOUNS = createWordSet('broth butter buttermilk flour milk oil pepper salt stock sugar water')
+
+const LETTER_PATTERN = /^\p{L}/u
+
+/** Returns whether the text of a token is a word, and not a number or a symbol. */
+export const isWord = text => LETTER_PATTERN.test(text)

@@ -1,4 +1,5 @@
 import { createWordSet } from '../../domain/createWordSet'
+import { isWord } from './stepWords'
 
 const TIMED_VERBS = createWordSet(`
   bake barbecue beat blanch blend blitz boil braise broil brown bubble char chill churn cook cool cream drain dry
@@ -8,6 +9,7 @@ const TIMED_VERBS = createWordSet(`
 `)
 // These also describe the heat or the food, so they are verbs only at the start of a clause: "over low heat".
 const AMBIGUOUS_VERBS = createWordSet('brown cream dry heat mix process warm')
+const ARTICLES = createWordSet('a an the')
 const CLAUSE_OPENERS = createWordSet('. , ; : and then to let')
 const OBJECT_END_WORDS = createWordSet(`
   a about again an and another at by for from gently in into on or over through to together uncovered under until with
@@ -16,16 +18,17 @@ const MAX_OBJECT_WORD_COUNT = 2
 // A verb in the condition is not the action: "bake until starting to brown, about 30 minutes".
 const CONDITION_PATTERN = /\buntil\b[^,;]*,/g
 const WORD_PATTERN = /\p{L}+(?:['’-]\p{L}+)*|\S/gu
-const LETTER_PATTERN = /^\p{L}/u
 
-const isTimedVerb = (word, index, words) =>
-  TIMED_VERBS.has(word) && (!AMBIGUOUS_VERBS.has(word) || index === 0 || CLAUSE_OPENERS.has(words[index - 1]))
+function isTimedVerb(word, index, words) {
+  if (!TIMED_VERBS.has(word) || ARTICLES.has(words[index - 1])) return false
+  return !AMBIGUOUS_VERBS.has(word) || index === 0 || CLAUSE_OPENERS.has(words[index - 1])
+}
 
 /** Returns the words of a short object that starts with "the" at `start`, or none. */
 function readObject(words, start) {
   if (words[start] !== 'the') return []
   const followingWords = [...words.slice(start + 1), '.']
-  const wordCount = followingWords.findIndex(word => !LETTER_PATTERN.test(word) || OBJECT_END_WORDS.has(word))
+  const wordCount = followingWords.findIndex(word => !isWord(word) || OBJECT_END_WORDS.has(word))
   return wordCount > 0 && wordCount <= MAX_OBJECT_WORD_COUNT ? words.slice(start, start + 1 + wordCount) : []
 }
 

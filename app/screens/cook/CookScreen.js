@@ -76,5 +76,5 @@ const CookView = observer(function CookView({ recipeId, servings }) {
 })
 
 const styles = StyleSheet.create({
-  timers: { marginTop: 12, marginBottom: 4, marginHorizontal: SCREEN_MARGIN },
+  timers: { marginTop: 4, marginBottom: 6, marginHorizontal: SCREEN_MARGIN },
 })

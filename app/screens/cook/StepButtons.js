@@ -1,24 +1,28 @@
 import { useNavigation } from '@react-navigation/native'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '../../components/core/Button'
-import { SCREEN_MARGIN } from '../../style/tokens'
+import { IconButton } from '../../components/core/IconButton'
+import { RADIUS, SCREEN_MARGIN } from '../../style/tokens'
+
+// At the default text size, the word "Previous" fits half of a window this wide.
+const MIN_WIDTH_FOR_TITLE = 280
+const BUTTON_HEIGHT = 56
 
 /** The page after the last of `stepCount` steps is the finish page. */
 export function StepButtons({ pageIndex, stepCount, onSelectPage }) {
   const navigation = useNavigation()
+  const { width, fontScale } = useWindowDimensions()
   const isLastStep = pageIndex === stepCount - 1
+  const previousProps = { icon: 'chevron-left', disabled: pageIndex === 0, onPress: () => onSelectPage(pageIndex - 1) }
 
   return (
     <View style={styles.row}>
-      <Button
-        variant='secondary'
-        title='Previous'
-        icon='chevron-left'
-        disabled={pageIndex === 0}
-        style={styles.button}
-        onPress={() => onSelectPage(pageIndex - 1)}
-      />
+      {width / fontScale >= MIN_WIDTH_FOR_TITLE ? (
+        <Button variant='secondary' title='Previous' style={styles.button} {...previousProps} />
+      ) : (
+        <IconButton label='Previous' backgroundColor='surface' size={32} style={styles.iconButton} {...previousProps} />
+      )}
       {pageIndex === stepCount ? (
         <Button title='Done' style={styles.button} onPress={() => navigation.goBack()} />
       ) : (
@@ -35,6 +39,6 @@ export function StepButtons({ pageIndex, stepCount, onSelectPage }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, paddingTop: 10, paddingBottom: 14, paddingHorizontal: SCREEN_MARGIN },
-  // The halves are equal, unless large text makes a title wider than its half.
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '38%', minHeight: 56, gap: 4, paddingHorizontal: 6 },
+  button: { flex: 1, minHeight: BUTTON_HEIGHT, paddingHorizontal: 6 },
+  iconButton: { width: 80, height: BUTTON_HEIGHT, borderRadius: RADIUS },
 })

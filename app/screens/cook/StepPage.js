@@ -41,7 +41,7 @@ export const StepPage = memo(function StepPage({ recipe, servings, step, stepInd
           <StepTimerButton
             key={index}
             fields={{ ...timer, recipeId: recipe.id, stepIndex }}
-            hasLabel={timers.length > 1}
+            hasLabel={timers.some(other => other !== timer && other.durationMs === timer.durationMs)}
           />
         ))}
       </View>

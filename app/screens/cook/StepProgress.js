@@ -31,7 +31,13 @@ export function StepProgress({ stepNumber, stepCount }) {
 }
 
 const useStyles = createStyles(colors => ({
-  bar: { flexDirection: 'row', marginHorizontal: SCREEN_MARGIN, borderRadius: PILL_RADIUS, overflow: 'hidden' },
+  bar: {
+    flexDirection: 'row',
+    marginHorizontal: SCREEN_MARGIN,
+    marginBottom: 8,
+    borderRadius: PILL_RADIUS,
+    overflow: 'hidden',
+  },
   gaps: { gap: 4 },
   segment: { flex: 1, height: 4, backgroundColor: colors.border },
   rounded: { borderRadius: PILL_RADIUS },

@@ -10,7 +10,7 @@ import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { createStyles } from '../../style/createStyles'
 import { CONTROL_HEIGHT, RADIUS } from '../../style/tokens'
 
-/** Starts the timer for `fields` (see TimerStore.start). `hasLabel` tells it from the step's other timers. */
+/** Starts the timer for `fields` (see TimerStore.start). `hasLabel` tells apart two timers of equal length. */
 export const StepTimerButton = observer(function StepTimerButton({ fields, hasLabel }) {
   const styles = useStyles()
   const { services, timers } = useStore()

@@ -35,7 +35,7 @@ async function startPieTimers(page) {
 
 async function openTimerSheet(page) {
   await startPieTimers(page)
-  await page.getByRole('button', { name: /^All timers/ }).click()
+  await page.getByRole('button', { name: 'all timers' }).click()
   await pressButton(page, 'Pause Step 1 · roast')
 }
 
@@ -101,7 +101,7 @@ export const scenes = [
     name: 'cook-timer-finished',
     async prepare(page) {
       await finishTimer(page)
-      await page.keyboard.press('Escape')
+      await page.getByLabel('Close dialog').click({ position: { x: 5, y: 5 } })
     },
   },
   {

@@ -34,6 +34,7 @@ test.each([
   ['Melt the butter, add the leeks and cook gently for 15 minutes.', 'cook'],
   ['Simmer over low heat for 20 minutes.', 'simmer'],
   ['Bake until starting to brown, about 30 minutes.', 'bake'],
+  ['Simmer with the rest of the stock for 5 minutes.', 'simmer'],
   ['Fry the onions. Set aside for 5 minutes.', ''],
 ])('labels "%s" as "%s"', (text, expectedLabel) => {
   expect(findTimers(text)[0].label).toBe(expectedLabel)
