@@ -1,6 +1,6 @@
 import { BackupError } from './BackupError'
 
-const YIELD_INTERVAL_MS = 50
+const YIELD_INTERVAL_MS = 100
 
 /** Reports the progress of one export or import, lets the interface render during it, and cancels it. */
 export class ProgressTracker {

@@ -35,7 +35,7 @@ async function openSource(file, tracker) {
  * Runs `merge(context)` in one transaction. It fills in `summary`, and passes the name of every image that it stores
  * or replaces to `trackImage`: after a commit or a rollback, those that nothing refers to are deleted.
  */
-async function runMerge(merge, { database, services, images, ingredients }, tracker) {
+async function runMerge(merge, { database, services, images, ingredients, settings }, tracker) {
   const summary = {
     ...{ addedCount: 0, updatedCount: 0, unchangedCount: 0 },
     ...{ categoryCount: 0, ingredientEditCount: 0, shoppingItemCount: 0 },
@@ -50,7 +50,7 @@ async function runMerge(merge, { database, services, images, ingredients }, trac
   try {
     await database.runInTransaction(async connection => {
       const storedHeaders = new Map((await selectRecipeHeaders(connection)).map(header => [header.id, header]))
-      await merge({ connection, services, images, ingredients, tracker, storedHeaders, summary, trackImage })
+      await merge({ connection, services, images, ingredients, settings, tracker, storedHeaders, summary, trackImage })
       await tracker.checkCancellation()
     })
     return summary

@@ -118,25 +118,27 @@ const readMelaRecipe = recipe => ({
 
 const FORMATS = [
   {
-    titleKey: 'name',
-    contentKeys: ['directions', 'ingredients', 'source_url', 'photo_data', 'notes'],
-    read: value => readPaprikaRecipe(paprikaSchema.parse(value)),
+    keys: ['uid', 'name', 'directions', 'ingredients', 'source_url', 'photo_data'],
+    schema: paprikaSchema.transform(readPaprikaRecipe),
   },
   {
-    titleKey: 'title',
-    contentKeys: ['instructions', 'ingredients', 'yield', 'wantToCook', 'images'],
-    read: value => readMelaRecipe(melaSchema.parse(value)),
+    keys: ['title', 'instructions', 'ingredients', 'yield', 'wantToCook', 'images'],
+    schema: melaSchema.transform(readMelaRecipe),
   },
 ]
+// Any one key can be missing from a recipe, and any one can occur in unrelated JSON.
+const MIN_KEY_COUNT = 2
 
-const findFormat = keys =>
-  FORMATS.find(({ titleKey, contentKeys }) => keys.includes(titleKey) && contentKeys.some(key => keys.includes(key)))
+function findFormat(keys) {
+  const keyCounts = FORMATS.map(format => format.keys.filter(key => keys.includes(key)).length)
+  return FORMATS[keyCounts.indexOf(Math.max(MIN_KEY_COUNT, ...keyCounts))]
+}
 
 export const hasRecipeKeys = keys => findFormat(keys) !== undefined
 
 /** Returns the fields of the parsed JSON `value`. `details` is labelled text that a recipe here has no field for. */
 export function readForeignRecipe(value) {
-  const format = findFormat(Object.keys(value ?? {}))
-  if (!format) throw new BackupError('foreign', 'The JSON value is not a Paprika or Mela recipe')
-  return format.read(value)
+  const fields = findFormat(Object.keys(value ?? {}))?.schema.safeParse(value).data
+  if (!fields) throw new BackupError('foreign', 'The JSON value is not a Paprika or Mela recipe')
+  return fields
 }

@@ -21,9 +21,9 @@ export function createJsonScanner(file, startOffset) {
 
   function getByte(byteOffset) {
     if (byteOffset < chunkOffset || byteOffset >= chunkOffset + chunk.length) {
-      if (byteOffset >= file.size) throw new BackupError('truncated', `The JSON ends at offset ${byteOffset}`)
       chunk = file.readBytes(byteOffset, CHUNK_BYTES)
       chunkOffset = byteOffset
+      if (chunk.length === 0) throw new BackupError('truncated', `The JSON ends at offset ${byteOffset}`)
     }
     return chunk[byteOffset - chunkOffset]
   }

@@ -61,9 +61,18 @@ async function mergeRecipes(backup, context, { categoryIds, ingredientIds }) {
   return recipeIds
 }
 
+/** A stored setting is the user's choice, and stays. A default stays a default where the backup has the same value. */
+async function mergeSettings(connection, backupSettings, currentValues) {
+  const storedSettings = await selectSettings(connection)
+  const changes = Object.entries(backupSettings).filter(
+    ([key, value]) => !(key in storedSettings) && String(value) !== String(currentValues[key]),
+  )
+  await upsertSettings(connection, Object.fromEntries(changes))
+}
+
 /** Merges an opened `backup` into the library. `context` is described in importFile.js. */
 export async function mergeBackup(backup, context) {
-  const { connection, storedHeaders, summary } = context
+  const { connection, settings, storedHeaders, summary } = context
   const categories = await mergeCategories(connection, backup.categories, { hasRecipes: storedHeaders.size > 0 })
   const ingredients = await mergeIngredients(connection, backup.ingredients)
   const ingredientIds = ingredients.ids
@@ -73,6 +82,5 @@ export async function mergeBackup(backup, context) {
   summary.ingredientEditCount = ingredients.editCount
   summary.shoppingItemCount = await mergeShoppingItems(connection, backup.shoppingItems, { ingredientIds, recipeIds })
 
-  // A setting is stored once the user has chosen it, and that choice stays.
-  await upsertSettings(connection, { ...backup.settings, ...(await selectSettings(connection)) })
+  await mergeSettings(connection, backup.settings, settings.values)
 }

@@ -19,7 +19,7 @@ export function AboutScreen() {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { device, showToast } = useServices()
-  const openLink = url => device.openUrl(url).catch(() => showToast({ text: "Couldn't open the link" }))
+  const openLink = url => device.openUrl(url).catch(() => showToast({ text: "Couldn't open that link" }))
 
   return (
     <Screen>
@@ -36,7 +36,7 @@ export function AboutScreen() {
 
         <View style={styles.section}>
           <SectionHeader title='What web import requests' />
-          <Text color='textMuted'>Two things at most, and only when you import a link.</Text>
+          <Text color='textMuted'>At most two things for each link you import.</Text>
           <InfoCard items={WEB_REQUEST_ITEMS} style={styles.requests} />
           <Text variant='caption' color='textMuted'>
             {WEB_REQUEST_NOTE}

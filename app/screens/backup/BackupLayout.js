@@ -9,15 +9,15 @@ import { createStyles } from '../../style/createStyles'
 import { SCREEN_MARGIN } from '../../style/tokens'
 import { NOTICES } from './backupMessages'
 
-/** The body of every state: a drawing with `title` and `message`, `children`, any `notices`, and fixed `buttons`. */
-export function BackupLayout({ icon, tint, title, message, notices = [], buttons, children }) {
+/** The body of every state: an EmptyState's drawing and text, `children`, any `notices`, and fixed `buttons`. */
+export function BackupLayout({ notices = [], buttons, children, ...stateProps }) {
   const header = (
     <View style={styles.header}>
       <View aria-live='polite'>
-        <EmptyState icon={icon} tint={tint} title={title} message={message} style={styles.introduction} />
+        <EmptyState {...stateProps} style={styles.introduction} />
       </View>
       {children}
-      {notices.length > 0 && <SectionHeader title='Worth checking' />}
+      {notices.length > 0 && <SectionHeader title='Worth checking' style={styles.noticeHeader} />}
     </View>
   )
   return (
@@ -49,9 +49,10 @@ function NoticeRow({ notice }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
   header: { gap: 12 },
-  introduction: { paddingHorizontal: 0, paddingTop: 28, paddingBottom: 12 },
+  noticeHeader: { marginTop: 8 },
+  introduction: { paddingHorizontal: 0, paddingTop: 20, paddingBottom: 12 },
 })
 
 const useNoticeStyles = createStyles(colors => ({

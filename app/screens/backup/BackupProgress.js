@@ -6,23 +6,29 @@ import { Text } from '../../components/core/Text'
 import { formatCount } from '../../domain/formatCount'
 import { BackupLayout } from './BackupLayout'
 
-const EXPORT_ICON = { icon: 'archive-arrow-up-outline', tint: 'green' }
-const IMPORT_ICON = { icon: 'archive-arrow-down-outline', tint: 'yellow' }
+const EXPORT_DRAWING = { illustrationId: 'mason-jar', tint: 'green' }
+const IMPORT_DRAWING = { illustrationId: 'basket', tint: 'yellow' }
 
 // An operation has two phases, which share one bar: each fills it from `startRatio` to `endRatio`.
 const PHASES = {
-  exporting: { ...EXPORT_ICON, title: 'Packing your recipes', startRatio: 0, endRatio: 0.7, hasRecipeCount: true },
-  finishing: { ...EXPORT_ICON, title: 'Finishing the backup', startRatio: 0.7, endRatio: 1 },
-  checking: { ...IMPORT_ICON, title: 'Checking the file', startRatio: 0, endRatio: 0.15 },
-  importing: { ...IMPORT_ICON, title: 'Importing your recipes', startRatio: 0.15, endRatio: 1, hasRecipeCount: true },
+  exporting: { ...EXPORT_DRAWING, title: 'Packing your recipes', startRatio: 0, endRatio: 0.7, hasRecipeCount: true },
+  finishing: { ...EXPORT_DRAWING, title: 'Finishing the backup', startRatio: 0.7, endRatio: 1 },
+  checking: { ...IMPORT_DRAWING, title: 'Checking the file', startRatio: 0, endRatio: 0.15 },
+  importing: {
+    ...IMPORT_DRAWING,
+    title: 'Importing your recipes',
+    startRatio: 0.15,
+    endRatio: 1,
+    hasRecipeCount: true,
+  },
 }
 
 export function BackupProgress({ progress, isCancelling, onCancel }) {
   const { completedCount, totalCount } = progress
-  const { icon, tint, title, startRatio, endRatio, hasRecipeCount } = PHASES[progress.phase]
+  const { illustrationId, tint, title, startRatio, endRatio, hasRecipeCount } = PHASES[progress.phase]
   return (
     <BackupLayout
-      icon={icon}
+      illustrationId={illustrationId}
       tint={tint}
       title={title}
       message='Keep Pipkin open until this is done.'

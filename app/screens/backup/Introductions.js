@@ -28,7 +28,7 @@ const IMPORT_ITEMS = [
 export function ExportIntroduction({ isBusy, onStart }) {
   return (
     <BackupLayout
-      icon='archive-arrow-up-outline'
+      illustrationId='mason-jar'
       tint='green'
       title='Keep your recipes safe'
       message='They live only on this phone. A backup brings them to your next one.'
@@ -42,7 +42,7 @@ export function ExportIntroduction({ isBusy, onStart }) {
 export function ImportIntroduction({ isBusy, onStart }) {
   return (
     <BackupLayout
-      icon='archive-arrow-down-outline'
+      illustrationId='basket'
       tint='yellow'
       title='Bring your recipes in'
       message='Nothing is deleted. If a backup has a recipe that you have too, the newer one stays.'

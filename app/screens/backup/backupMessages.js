@@ -13,7 +13,7 @@ export function formatByteCount(byteCount) {
 }
 
 const ENTRY_LIMIT = formatByteCount(MAX_BACKUP_ENTRY_BYTES)
-const STORAGE_FAILURE = { icon: 'harddisk-remove', title: 'Not enough storage' }
+const STORAGE_FAILURE = { icon: 'cellphone-remove', title: 'Not enough storage' }
 const OVERSIZE_FAILURE = { icon: 'weight', title: 'This file is too large' }
 
 const IMPORT_FAILURES = {
@@ -87,5 +87,5 @@ export const NOTICES = {
   unreadablePhoto: { message: "Added without a photo that couldn't be opened" },
   tooManyPhotos: { message: `Added with its first ${MAX_PAGE_COUNT + 1} photos` },
   missingImage: { message: 'A photo was already missing when the backup was made' },
-  missingAtExport: { message: 'Backed up without a photo that is missing from this phone' },
+  missingAtExport: { message: 'One photo is missing from this phone' },
 }

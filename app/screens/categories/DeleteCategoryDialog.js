@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { StyleSheet } from 'react-native'
 
 import { Button } from '../../components/core/Button'
 import { ConfirmDialog } from '../../components/core/ConfirmDialog'
@@ -28,7 +29,7 @@ export const DeleteCategoryDialog = observer(function DeleteCategoryDialog({ cat
     const message = describeRestriction(restriction, categories.recipeCountsById.get(category.id))
     return (
       <Dialog isOpen title={`Can't delete “${category.name}”`} message={message} onClose={onClose}>
-        <Button variant='secondary' title='OK' onPress={onClose} />
+        <Button variant='secondary' title='OK' style={styles.button} onPress={onClose} />
       </Dialog>
     )
   }
@@ -43,4 +44,8 @@ export const DeleteCategoryDialog = observer(function DeleteCategoryDialog({ cat
       onClose={onClose}
     />
   )
+})
+
+const styles = StyleSheet.create({
+  button: { marginTop: 8 },
 })

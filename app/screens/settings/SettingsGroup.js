@@ -32,7 +32,7 @@ export function SettingsRow(props) {
 }
 
 const useStyles = createStyles(colors => ({
-  group: { gap: 6, marginHorizontal: SCREEN_MARGIN, marginBottom: 16 },
+  group: { gap: 6, marginHorizontal: SCREEN_MARGIN, marginTop: 6, marginBottom: 10 },
   card: { paddingLeft: 14, paddingRight: 10, borderRadius: RADIUS, backgroundColor: colors.surface },
   divider: { height: 1, backgroundColor: colors.border },
 }))

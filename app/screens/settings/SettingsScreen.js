@@ -30,7 +30,7 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
           <SettingsRow
             icon='carrot'
             title='Ingredients'
-            value={ingredients.byId.size}
+            value={ingredients.byId.size.toLocaleString('en-US')}
             onPress={() => navigation.navigate('IngredientList')}
           />
         </SettingsGroup>
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    marginTop: 4,
+    marginTop: 10,
     marginHorizontal: SCREEN_MARGIN,
   },
   privacyText: { flexShrink: 1 },
