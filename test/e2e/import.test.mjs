@@ -22,7 +22,7 @@ testInPreview('saves a photographed page as a recipe that survives a reload', EM
 
   await saveAndReopen(page, 'Carrot and coriander soup')
 
-  await page.getByText('600 g carrots').waitFor()
+  await page.getByLabel('600 g carrots, sliced').waitFor()
   await page.getByText('Blend until smooth, then stir in the cream and season to taste.').waitFor()
   await page.getByText('See the original').click()
   await page.getByAltText('Photo of page 1').waitFor()
@@ -64,7 +64,7 @@ testInPreview('saves a link as a recipe with its photo', EMPTY_LIBRARY, async pa
 
   await saveAndReopen(page, 'Tomato galette')
 
-  await page.getByText('200 g plain flour').waitFor()
+  await page.getByLabel('200 g plain flour').waitFor()
   const photo = page.getByTestId('recipe-photo').last().locator('xpath=descendant-or-self::img')
   assert.ok(await photo.evaluate(image => image.decode().then(() => image.naturalWidth > 0)))
 })

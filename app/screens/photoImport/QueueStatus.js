@@ -33,7 +33,12 @@ export const QueueStatus = observer(function QueueStatus({ isEditing, onToggleEd
           </InlineMessage>
         )}
         {!progress && imports.readyJobs.length > 0 && (
-          <Button variant='link' title={isEditing ? 'Done' : 'Edit'} onPress={onToggleEditing} />
+          <Button
+            variant='link'
+            title={isEditing ? 'Done' : 'Edit'}
+            style={styles.editButton}
+            onPress={onToggleEditing}
+          />
         )}
       </View>
       {progress && <ProgressBar label='Photos read' progress={getProgressRatio(progress)} style={styles.bar} />}
@@ -53,5 +58,6 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   title: { flexShrink: 1 },
+  editButton: { justifyContent: 'flex-end' },
   bar: { marginBottom: 8 },
 })

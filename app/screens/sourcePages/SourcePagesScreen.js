@@ -40,7 +40,11 @@ export function SourcePagesScreen({ route }) {
         isClosable
       >
         {hasImage && (
-          <IconButton icon='magnify-expand' label='Zoom in or out' onPress={() => imageRef.current.toggleZoom()} />
+          <IconButton
+            icon='magnify-plus-outline'
+            label='Zoom in or out'
+            onPress={() => imageRef.current.toggleZoom()}
+          />
         )}
       </ScreenHeader>
       {hasImage ? (

@@ -60,7 +60,7 @@ export function ZoomableImage({ ref, uri, label }) {
         <Animated.View style={[styles.fill, zoomStyle]}>
           <Image
             source={uri}
-            alt={label}
+            accessibilityLabel={label}
             accessible
             contentFit='contain'
             // Without this, the bitmap is reduced to the view's size and blurs when zoomed.

@@ -2,11 +2,6 @@ import { getRotationCandidates, scorePageLegibility } from '../../parsing/photo/
 
 const isUpright = page => getRotationCandidates(page).length === 0
 
-const isBetterPage = (page, otherPage) =>
-  isUpright(page) === isUpright(otherPage)
-    ? scorePageLegibility(page) > scorePageLegibility(otherPage)
-    : isUpright(page)
-
 /** Stores photographed pages and recognizes their text, one image at a time. */
 export class PageReader {
   #images
@@ -42,7 +37,8 @@ export class PageReader {
         const rotatedUri = await this.#images.storePage(this.#images.getUri(pageUri), rotationDegrees)
         rotatedUris.push(rotatedUri)
         const reading = await this.#recognize(rotatedUri)
-        if (isBetterPage(reading.page, bestReading.page)) bestReading = reading
+        if (scorePageLegibility(reading.page) > scorePageLegibility(bestReading.page)) bestReading = reading
+        if (isUpright(bestReading.page)) break
       }
     } catch (error) {
       await this.#images.deleteUnreferenced(rotatedUris)
