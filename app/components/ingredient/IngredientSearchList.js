@@ -11,9 +11,9 @@ import { SearchField } from '../core/SearchField'
 import { Text } from '../core/Text'
 import { IngredientRow } from './IngredientRow'
 
-function createGroupItems({ title, ingredients }) {
-  if (ingredients.length === 0) return []
-  return [{ title }, ...ingredients.map(ingredient => ({ ingredient, label: ingredient.displayName }))]
+function createGroupItems({ title, ingredients }, isListed) {
+  const items = ingredients.map(ingredient => ({ ingredient, label: ingredient.displayName })).filter(isListed)
+  return items.length > 0 ? [{ title }, ...items] : []
 }
 
 /**
@@ -31,7 +31,10 @@ export const IngredientSearchList = observer(function IngredientSearchList({
   const [query, setQuery] = useState('')
   const listRef = useRef(null)
   const hasQuery = query.trim() !== ''
-  const items = hasQuery ? ingredients.findByName(query) : groups.flatMap(createGroupItems)
+  const isListed = ({ ingredient }) => ingredient.id !== excludedId
+  const items = hasQuery
+    ? ingredients.findByName(query).filter(isListed)
+    : groups.flatMap(group => createGroupItems(group, isListed))
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false })
@@ -57,7 +60,7 @@ export const IngredientSearchList = observer(function IngredientSearchList({
       />
       <FlashList
         ref={listRef}
-        data={items.filter(({ ingredient }) => !ingredient || ingredient.id !== excludedId)}
+        data={items}
         keyExtractor={({ title, ingredient }) => title ?? ingredient.id}
         getItemType={({ title }) => (title ? 'title' : 'ingredient')}
         renderItem={renderItem}

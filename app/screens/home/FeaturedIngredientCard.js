@@ -27,7 +27,7 @@ export const FeaturedIngredientCard = observer(function FeaturedIngredientCard({
       onPress={() => navigation.navigate('Ingredient', { ingredientId: ingredient.id })}
     >
       <View style={styles.header}>
-        <Illustration id={getIngredientIllustrationId(ingredient)} size={52} color={colors.success} />
+        <Illustration id={getIngredientIllustrationId(ingredient)} size={48} color={colors.success} />
         <View style={styles.texts}>
           <Text variant='overline' color='success' maxFontSizeMultiplier={1.5}>
             Featured ingredient
@@ -41,7 +41,7 @@ export const FeaturedIngredientCard = observer(function FeaturedIngredientCard({
             </Text>
           </View>
         </View>
-        <Icon name='chevron-right' color='success' />
+        <Icon name='chevron-right' color='success' style={styles.chevron} />
       </View>
       <View style={styles.months}>
         {months.map(({ name, isInSeason, isCurrent }) => (
@@ -71,6 +71,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.successSurface,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  chevron: { marginLeft: -12, marginRight: -6 },
   texts: { flex: 1 },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   name: { flexShrink: 1 },

@@ -32,7 +32,7 @@ export function HomeSection({ section: { type, title, recipes, filters, ingredie
 
   return (
     <View testID={title} style={styles.section}>
-      <SectionHeader title={title} style={styles.inset}>
+      <SectionHeader title={title} style={[styles.inset, styles.header]}>
         {hasRecipes && <Button variant='link' title='See all' aria-label={`See all: ${title}`} onPress={openSearch} />}
       </SectionHeader>
       {hasRecipes ? (
@@ -40,7 +40,7 @@ export function HomeSection({ section: { type, title, recipes, filters, ingredie
       ) : (
         <>
           <Text color='textMuted' style={[styles.inset, styles.message]}>
-            None of your recipes is at its best this month. Look out for one with any of these.
+            None of your recipes is at its best this month. These ingredients are:
           </Text>
           <SeasonalProduceChips />
         </>
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
   section: { gap: 2, paddingBottom: 16 },
   featuredSection: { gap: 12, paddingTop: 4 },
   inset: { marginHorizontal: SCREEN_MARGIN },
+  header: { alignContent: 'center' },
   message: { marginBottom: 6 },
 })

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Badge } from '../../components/core/Badge'
 import { Illustration, useIllustrationTint } from '../../components/core/Illustration'
@@ -9,9 +9,13 @@ import { describeSeason } from '../../domain/home/ingredientSeason'
 import { getIngredientIllustrationId } from '../../domain/recipeCover'
 import { SCREEN_MARGIN } from '../../style/tokens'
 
+const MAX_DISPLAY_NAME_LENGTH = 12
+// With larger text, the name needs the whole width.
+const MAX_ILLUSTRATED_FONT_SCALE = 1.25
 const BADGE_ICONS = { inSeason: 'leaf', outOfSeason: 'leaf-off', allYear: 'autorenew' }
 
 export const IngredientHero = observer(function IngredientHero({ ingredient }) {
+  const { fontScale } = useWindowDimensions()
   const illustrationId = getIngredientIllustrationId(ingredient)
   const { background } = useIllustrationTint(illustrationId)
   const { status, period } = describeSeason(useStore().home.getCalendar(ingredient))
@@ -25,11 +29,11 @@ export const IngredientHero = observer(function IngredientHero({ ingredient }) {
           color={status === 'inSeason' ? 'success' : 'textMuted'}
           backgroundColor='background'
         />
-        <Text variant='display' role='heading'>
+        <Text variant={ingredient.displayName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'} role='heading'>
           {ingredient.displayName}
         </Text>
       </View>
-      <Illustration id={illustrationId} size={96} />
+      {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <Illustration id={illustrationId} size={96} />}
     </View>
   )
 })

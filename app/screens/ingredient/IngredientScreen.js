@@ -58,6 +58,7 @@ const IngredientDetail = observer(function IngredientDetail({ ingredient, onBack
               <IngredientOptions ingredient={ingredient} />
               <SeasonCalendar ingredient={ingredient} />
               <SectionHeader
+                style={styles.recipeHeader}
                 title={summaries.length > 0 ? `In ${formatCount(summaries.length, 'recipe')}` : 'No recipes yet'}
               />
             </View>
@@ -79,5 +80,6 @@ const IngredientDetail = observer(function IngredientDetail({ ingredient, onBack
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: 8, paddingBottom: 2 },
   details: { gap: 12, paddingTop: 8, paddingHorizontal: SCREEN_MARGIN },
+  recipeHeader: { alignContent: 'flex-end', paddingBottom: 2 },
   noRecipes: { gap: 16, paddingHorizontal: SCREEN_MARGIN },
 })

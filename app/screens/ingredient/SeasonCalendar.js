@@ -44,7 +44,7 @@ export const SeasonCalendar = observer(function SeasonCalendar({ ingredient }) {
   return (
     <View>
       <SectionHeader title='Season' style={styles.header}>
-        <Text variant='caption' color='textMuted'>
+        <Text variant='caption' color='textMuted' maxFontSizeMultiplier={1.5}>
           Tap a month to change it
         </Text>
       </SectionHeader>

@@ -35,7 +35,7 @@ export const SearchResults = observer(function SearchResults({ query, onOpenReci
 
   const header = (
     <View style={styles.header}>
-      <Text variant='caption' color='textMuted' aria-live='polite' style={styles.count}>
+      <Text variant='caption' color='textMuted' aria-live='polite' maxFontSizeMultiplier={1.4} style={styles.count}>
         {formatCount(matches.length, 'recipe')} · {query.trim() ? 'Best match first' : SORT_TITLES[sortOrder]}
       </Text>
       {hasFilters && <Button variant='link' title='Clear filters' onPress={() => search.clearFilters()} />}
