@@ -192,3 +192,8 @@ body > [style*='safe-area-inset'] {
 .chooser button:disabled {
   opacity: 0.4;
 }
+
+/* A phone's scroll view keeps its offset when its content moves. The browser would follow the first visible element. */
+* {
+  overflow-anchor: none;
+}

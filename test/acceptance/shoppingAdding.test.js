@@ -168,7 +168,7 @@ describe('from the field', () => {
     await submitItem(app, '1 lime')
 
     expect(getRowLabels()).toEqual(['3 limes'])
-    expect(screen.getByText('3 limes under Fruit')).toBeOnTheScreen()
+    expect(screen.getByPlaceholderText('3 limes under Fruit')).toBeOnTheScreen()
   })
 
   test('sums decimals exactly and gives no amount to an item without one', async () => {

@@ -7,7 +7,17 @@ import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
 /** A checkbox row with a bold `amount`, a `name` and an optional `caption`. Its height is the same in every state. */
-export function ChecklistRow({ amount, name, caption, isChecked, isDimmed, isStruckThrough, style, ...props }) {
+export function ChecklistRow({
+  amount,
+  name,
+  caption,
+  captionLineCount,
+  isChecked,
+  isDimmed,
+  isStruckThrough,
+  style,
+  ...props
+}) {
   const styles = useStyles()
   const color = isDimmed ? 'textMuted' : 'text'
   return (
@@ -26,7 +36,7 @@ export function ChecklistRow({ amount, name, caption, isChecked, isDimmed, isStr
             {name}
           </Text>
           {caption ? (
-            <Text variant='caption' color='textMuted' numberOfLines={2}>
+            <Text variant='caption' color='textMuted' numberOfLines={captionLineCount}>
               {caption}
             </Text>
           ) : null}

@@ -64,7 +64,9 @@ export function AddToListSheet({ isOpen, recipe, servings, onClose }) {
   return (
     <Sheet isOpen={isOpen} title='Add to shopping list' footer={footer} onClose={onClose}>
       {isOnList && (
-        <InlineMessage tone='warning'>This recipe is already on your list. Adding it again buys more.</InlineMessage>
+        <InlineMessage tone='warning'>
+          This recipe is already on your list. Adding it again adds to the amounts.
+        </InlineMessage>
       )}
       <IngredientChecklist recipe={recipe} servings={servings} untickedRows={untickedRows} onChange={setUntickedRows} />
     </Sheet>

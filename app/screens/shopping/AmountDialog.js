@@ -5,6 +5,7 @@ import { ConfirmDialog } from '../../components/core/ConfirmDialog'
 import { InlineMessage } from '../../components/core/InlineMessage'
 import { TextField } from '../../components/core/TextField'
 import { useStore } from '../../context/StoreContext'
+import { formatRow } from '../../domain/shopping/formatRow'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { SAVE_ERROR_MESSAGE } from '../../store/attemptWrite'
 import { createAmountInputs, parseAmountInputs } from '../../store/shopping/amountInputs'
@@ -40,7 +41,7 @@ export function AmountDialog({ row, onClose }) {
     <ConfirmDialog
       isOpen
       title='Change amount'
-      message={row.name}
+      message={`On your list: ${formatRow(row).text}`}
       confirmTitle='Save'
       onConfirm={saveAmount}
       onClose={onClose}

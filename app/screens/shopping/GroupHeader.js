@@ -25,6 +25,13 @@ export const GroupHeader = observer(function GroupHeader({ group }) {
 })
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: 14, paddingHorizontal: SCREEN_MARGIN },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingTop: 12,
+    paddingBottom: 3,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
   title: { flex: 1 },
 })

@@ -1,11 +1,10 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '../../components/core/Button'
 import { Chip } from '../../components/core/Chip'
 import { Illustration } from '../../components/core/Illustration'
-import { InlineMessage } from '../../components/core/InlineMessage'
 import { TextField } from '../../components/core/TextField'
 import { useStore } from '../../context/StoreContext'
 import { getIngredientIllustrationId } from '../../domain/recipeCover'
@@ -16,23 +15,25 @@ import { parseTypedItems, suggestTypedItems } from '../../store/shopping/itemFie
 import { SCREEN_MARGIN } from '../../style/tokens'
 
 const MAX_SUGGESTION_COUNT = 6
+const MAX_FONT_SCALE_FOR_EXAMPLE = 1.2
 
-/** Adds typed items. The confirmation is inline, because a toast would dismiss the keyboard. */
+/** Adds typed items. The placeholder confirms each: a toast would dismiss the keyboard, and a line would move the rows. */
 export const ItemField = observer(function ItemField() {
   const { ingredients, shopping } = useStore()
   const attemptWrite = useAttemptWrite()
+  const { fontScale } = useWindowDimensions()
   const [text, setText] = useState('')
   const [error, setError] = useState(null)
-  const [addedRows, setAddedRows] = useState([])
+  const [confirmation, setConfirmation] = useState(null)
   const hasText = text.trim() !== ''
   const suggestions =
     hasText && !error ? suggestTypedItems(text, ingredients.suggestIngredients, MAX_SUGGESTION_COUNT) : []
-  const isConfirmationVisible = !hasText && addedRows.length > 0 && !shopping.checklist.isEmpty
+  const examplePlaceholder = fontScale > MAX_FONT_SCALE_FOR_EXAMPLE ? 'Add an item' : 'Add an item, like “2 lemons”'
 
   function changeText(newText) {
     setText(newText)
     setError(null)
-    setAddedRows([])
+    setConfirmation(null)
   }
 
   async function addItems(line) {
@@ -42,9 +43,9 @@ export const ItemField = observer(function ItemField() {
     // Cleared before the write, so that the next item can be typed at once.
     changeText('')
     const isSaved = await attemptWrite(async () => {
-      const rows = await shopping.addTypedItems(fieldsList)
-      setAddedRows(rows)
-      AccessibilityInfo.announceForAccessibility(formatAddedRows(rows))
+      const message = formatAddedRows(await shopping.addTypedItems(fieldsList))
+      setConfirmation(message)
+      AccessibilityInfo.announceForAccessibility(message)
     })
     if (isSaved) return
     setText(nextText => (nextText ? `${line}, ${nextText}` : line))
@@ -56,9 +57,9 @@ export const ItemField = observer(function ItemField() {
       <TextField
         label='Add an item'
         isLabelHidden
-        placeholder='Add an item, like “2 lemons”'
-        icon='plus'
-        iconColor='primary'
+        placeholder={confirmation ?? examplePlaceholder}
+        icon={confirmation ? 'check-circle' : 'plus'}
+        iconColor={confirmation ? 'success' : 'primary'}
         autoCapitalize='none'
         returnKeyType='done'
         submitBehavior='submit'
@@ -69,10 +70,10 @@ export const ItemField = observer(function ItemField() {
         trailing={
           hasText && <Button variant='link' title='Add' style={styles.addButton} onPress={() => addItems(text)} />
         }
-        style={styles.inset}
+        style={styles.field}
         onChangeText={changeText}
         onSubmitEditing={() => hasText && addItems(text)}
-        onBlur={() => setAddedRows([])}
+        onBlur={() => setConfirmation(null)}
       />
       {suggestions.length > 0 && (
         <ScrollView
@@ -92,18 +93,13 @@ export const ItemField = observer(function ItemField() {
           ))}
         </ScrollView>
       )}
-      {isConfirmationVisible && (
-        <InlineMessage tone='success' style={styles.inset}>
-          {formatAddedRows(addedRows)}
-        </InlineMessage>
-      )}
     </View>
   )
 })
 
 const styles = StyleSheet.create({
   container: { gap: 6, paddingTop: 4, paddingBottom: 6 },
-  inset: { marginHorizontal: SCREEN_MARGIN },
+  field: { marginHorizontal: SCREEN_MARGIN },
   addButton: { paddingHorizontal: 14 },
   chips: { gap: 6, paddingVertical: 4, paddingHorizontal: SCREEN_MARGIN },
 })

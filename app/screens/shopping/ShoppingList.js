@@ -43,7 +43,7 @@ export const ShoppingList = observer(function ShoppingList({ extraBottomInset, o
       removeClippedSubviews={false}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
-      contentContainerStyle={{ paddingBottom: bottomInset + (checklist.isComplete ? extraBottomInset : 0) }}
+      contentContainerStyle={{ paddingBottom: bottomInset + (checklist.isEmpty ? 0 : extraBottomInset) }}
       ListEmptyComponent={EmptyList}
       ListFooterComponent={checklist.isEmpty ? null : GestureHint}
     />
@@ -53,11 +53,7 @@ export const ShoppingList = observer(function ShoppingList({ extraBottomInset, o
 function EmptyList() {
   const navigation = useNavigation()
   return (
-    <EmptyState
-      illustrationId='basket'
-      message='Your list is empty — add ingredients from a recipe'
-      style={styles.empty}
-    >
+    <EmptyState illustrationId='basket' title='Your list is empty — add ingredients from a recipe' style={styles.empty}>
       <Button variant='secondary' icon='magnify' title='Find a recipe' onPress={() => navigation.navigate('Search')} />
     </EmptyState>
   )

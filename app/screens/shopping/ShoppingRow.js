@@ -13,6 +13,8 @@ import { createStyles } from '../../style/createStyles'
 import { SCREEN_MARGIN } from '../../style/tokens'
 import { useRemoveRows } from './useRemoveRows'
 
+// The no-break space keeps the dot from starting a line.
+const CAPTION_SEPARATOR = '\u00a0· '
 const REMOVE_THRESHOLD = 110
 // A thumb that slides a little while tapping still checks the row.
 const SWIPE_START_OFFSET = 20
@@ -34,7 +36,7 @@ export const ShoppingRow = observer(function ShoppingRow({ row, onEdit }) {
   const isChecked = checklist.isChecked(row)
   const { amount, name, neededText } = formatRow(row)
   const recipeTitles = row.sourceRecipeIds.map(recipeId => recipes.getSummary(recipeId)?.title)
-  const caption = [neededText, ...recipeTitles].filter(Boolean).join(' · ')
+  const caption = [neededText, ...recipeTitles].filter(Boolean).join(CAPTION_SEPARATOR)
 
   function startTouch() {
     isSwipingRef.current = false
@@ -70,6 +72,7 @@ export const ShoppingRow = observer(function ShoppingRow({ row, onEdit }) {
         amount={amount}
         name={name}
         caption={caption}
+        captionLineCount={row.sourceRecipeIds.length > 1 ? 2 : 1}
         isChecked={isChecked}
         isDimmed={isChecked}
         isStruckThrough={isChecked}

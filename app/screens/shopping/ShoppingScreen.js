@@ -9,6 +9,7 @@ import { ShoppingList } from './ShoppingList'
 
 export function ShoppingScreen() {
   const [editing, setEditing] = useState(null)
+  // It stays after the card disappears, because a shorter list would change the scroll position.
   const [cardHeight, setCardHeight] = useState(0)
   const editRow = useCallback(row => setEditing({ row, view: 'menu' }), [])
 

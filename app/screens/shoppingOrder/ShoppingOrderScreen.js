@@ -37,7 +37,7 @@ export const ShoppingOrderScreen = observer(function ShoppingOrderScreen() {
       <ScreenHeader title='Category order' />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}>
         <Text color='textMuted' style={styles.introduction}>
-          Put these in the order you walk through your shop.
+          Match the route you take through your shop.
         </Text>
         {categoryOrder.map((shoppingCategory, index) => {
           const name = formatShoppingCategory(shoppingCategory)
