@@ -10,6 +10,8 @@ export const FORMAT_VERSION = 1
 
 const idSchema = z.string().min(1)
 const optionalTextSchema = z.string().nullable()
+// Stored timestamps are sorted as text, so they all need the same form.
+const timestampSchema = z.iso.datetime({ offset: true }).transform(text => new Date(text).toISOString())
 const shoppingCategorySchema = z.enum(SHOPPING_CATEGORIES)
 
 export const versionSchema = z.int().min(1)
@@ -70,8 +72,8 @@ export const recipeSchema = recipeContentSchema.extend({
   source: z.enum(['photo', 'web', 'manual', 'text', 'archive']),
   sourceUrl: optionalTextSchema,
   isFavorite: z.boolean(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
   ingredients: extendElements('ingredients', {
     id: idSchema,
     ingredientId: idSchema,

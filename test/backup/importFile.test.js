@@ -38,6 +38,7 @@ test.each([
   ['sorted keys', () => reorderKeys(text, entries => entries.sort())],
   ['reversed keys', () => reorderKeys(text, entries => entries.reverse())],
   ['escaped characters', () => text.replace(/[^\n -~]/g, escapeCharacter).replaceAll('/', '\\/')],
+  ['time zone offsets', () => text.replace(/(\.\d{3})Z"/g, '$1+00:00"')],
   ['an unknown member', () => changeDocument(document => (document.comment = { author: ['me'] }))],
 ])('imports the same library from a backup saved again with %s', async (description, createContents) => {
   const store = await openTestStore()

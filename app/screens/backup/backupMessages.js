@@ -24,7 +24,10 @@ const IMPORT_FAILURES = {
     title: 'This file is incomplete',
     message: 'Its end is missing, as if a download or a copy had stopped early. Try another copy.',
   },
-  damaged: { title: 'This file is damaged', message: "Part of it can't be read. Try another copy." },
+  damaged: {
+    title: 'This file is damaged',
+    message: "Part of it is missing or can't be read. If it was changed in a text editor, choose the original.",
+  },
   wrongEncoding: {
     title: "This file's text can't be read",
     message: 'If you opened it in a text editor, save it again as UTF-8, or choose the original.',

@@ -67,7 +67,8 @@ export async function readLibrary(store) {
 export async function readStorage({ database, services: { fileStorage } }) {
   const storage = {
     fileNames: (await fileStorage.listNames()).filter(name => !name.startsWith('thumbnail-')).sort(),
-    temporaryUris: fileStorage.listTemporaryUris(),
+    // The image editor's output is in the system's cache, and can belong to a thumbnail in progress.
+    temporaryUris: fileStorage.listTemporaryUris().filter(uri => !uri.endsWith('render.jpg')),
   }
   for (const name of TABLE_NAMES) {
     storage[name] = await database.run(connection => connection.selectAll(`SELECT * FROM ${name}`))
