@@ -26,13 +26,24 @@ export class HomeStore {
 
   /** Empty when the library is. */
   get sections() {
-    const { calendar, categories } = this.#dependencies
+    const { calendar, categories, ingredients } = this.#dependencies
     const { ratedRecipes, seasonalProduce } = this
     if (ratedRecipes.length === 0) return []
 
     const { seasonMonth, today } = calendar
-    const featuredIngredient = getFeaturedIngredient({ ratedRecipes, seasonalProduce, seasonMonth, today })
-    return createHomeSections({ ratedRecipes, categories: categories.all, featuredIngredient })
+    const featuredIngredient = getFeaturedIngredient({
+      ratedRecipes,
+      ingredients: ingredients.all,
+      seasonalProduce,
+      seasonMonth,
+      today,
+    })
+    return createHomeSections({
+      ratedRecipes,
+      categories: categories.all,
+      featuredIngredient,
+      includeVarieties: ingredients.includeVarieties,
+    })
   }
 
   /** Returns the twelve local months of `ingredient`: see getIngredientCalendar. */

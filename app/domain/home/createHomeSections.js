@@ -1,4 +1,3 @@
-import { MAX_INGREDIENT_COUNT } from '../limits'
 import { groupByKey } from '../search/groupByKey'
 
 const MAX_ROW_LENGTH = 10
@@ -6,12 +5,10 @@ const MAX_ROW_LENGTH = 10
 /** Orders by score, then by the number of ingredients in season. */
 const compareSeasons = (first, second) => second.score - first.score || second.inSeasonCount - first.inSeasonCount
 
-/** Returns the in-season recipes, best first. A library has few distinct ratings, so only those are sorted. */
+/** Returns the in-season recipes, best first. Only the few distinct `season` objects are sorted. */
 function rankInSeasonRecipes(ratedRecipes) {
   const inSeasonRecipes = ratedRecipes.filter(recipe => recipe.season.status === 'inSeason')
-  // One number for each pair of counts.
-  const getRating = ({ season }) => season.seasonalCount * (MAX_INGREDIENT_COUNT + 1) + season.inSeasonCount
-  const groups = [...groupByKey(inSeasonRecipes, getRating).values()]
+  const groups = [...groupByKey(inSeasonRecipes, recipe => recipe.season).values()]
   return [].concat(...groups.sort(([first], [second]) => compareSeasons(first.season, second.season)))
 }
 
@@ -33,9 +30,13 @@ function createCategorySections(seasonalRecipes, categories) {
   }))
 }
 
-function createFeaturedSection(ratedRecipes, ingredient) {
-  const isFeatured = ({ id, parentId }) => id === ingredient.id || parentId === ingredient.id
-  const recipes = takeRow(ratedRecipes, recipe => recipe.seasonalIngredients.some(isFeatured))
+function createFeaturedSection(ratedRecipes, ingredient, includeVarieties) {
+  const featuredIds = new Set(includeVarieties([ingredient.id]))
+  const isFeatured = id => featuredIds.has(id)
+  const recipes = takeRow(
+    ratedRecipes,
+    ({ summary, season }) => season.inSeasonCount > 0 && summary.ingredientIds.some(isFeatured),
+  )
   return { type: 'featured', key: 'featured', ingredient, recipes }
 }
 
@@ -43,7 +44,7 @@ function createFeaturedSection(ratedRecipes, ingredient) {
  * Returns the sections of Home for `ratedRecipes` (newest first). Each has a `type` ('carousel', 'featured' or 'row'),
  * a `key` and its `recipes`. The `filters` of a carousel or a row select its recipes in Search.
  */
-export function createHomeSections({ ratedRecipes, categories, featuredIngredient }) {
+export function createHomeSections({ ratedRecipes, categories, featuredIngredient, includeVarieties }) {
   const inSeasonRecipes = rankInSeasonRecipes(ratedRecipes)
   const allYearRecipes = ratedRecipes.filter(recipe => recipe.season.status === 'allYear')
   const favoriteRecipes = takeRow(ratedRecipes, recipe => recipe.summary.isFavorite)
@@ -61,7 +62,7 @@ export function createHomeSections({ ratedRecipes, categories, featuredIngredien
       recipes: inSeasonRecipes.slice(0, MAX_ROW_LENGTH),
       filters: { isInSeason: true },
     },
-    ...(featuredIngredient ? [createFeaturedSection(ratedRecipes, featuredIngredient)] : []),
+    ...(featuredIngredient ? [createFeaturedSection(ratedRecipes, featuredIngredient, includeVarieties)] : []),
     ...rows.filter(row => row.recipes.length > 0).map(row => ({ type: 'row', ...row })),
   ]
 }

@@ -20,24 +20,27 @@ export function getSeasonalProduce(ingredientsById, seasonMonth) {
 const isIllustratedProduce = ({ shoppingCategory, illustrationId }) =>
   PRODUCE_CATEGORIES.includes(shoppingCategory) && illustrationId && illustrationId !== HERB_ILLUSTRATION_ID
 
-/** Recipes created since `dayStart` count only until one supplies an ingredient, so that a save keeps the day's choice. */
-function getUsedIngredients(ratedRecipes, seasonMonth, dayStart) {
-  const usedIngredients = new Set()
-  for (let index = ratedRecipes.length - 1; index >= 0; index--) {
-    const { summary, season, seasonalIngredients } = ratedRecipes[index]
-    if (season.inSeasonCount === 0) continue
-    if (usedIngredients.size > 0 && summary.createdAt >= dayStart) break
-    seasonalIngredients.forEach(ingredient => usedIngredients.add(ingredient))
-  }
-  return [...usedIngredients].filter(ingredient => isIngredientInSeason(ingredient, seasonMonth))
+/** Counts the recipes created before `dayStart`, otherwise the oldest, so that a save keeps the day's choice. */
+function getUsedIngredients(ratedRecipes, inSeasonIngredients, dayStart) {
+  const recipes = ratedRecipes.filter(recipe => recipe.season.inSeasonCount > 0)
+  const earlierRecipes = recipes.filter(recipe => recipe.summary.createdAt < dayStart)
+  const countedRecipes = earlierRecipes.length > 0 ? earlierRecipes : recipes.slice(-1)
+  const usedIds = new Set([].concat(...countedRecipes.map(recipe => recipe.summary.ingredientIds)))
+  return inSeasonIngredients.filter(ingredient => usedIds.has(ingredient.id))
 }
 
 /**
  * Picks an in-season ingredient by date: illustrated produce from `ratedRecipes` (newest first), otherwise any of their
  * ingredients, otherwise one of `seasonalProduce`. Returns null when there is none.
  */
-export function getFeaturedIngredient({ ratedRecipes, seasonalProduce, seasonMonth, today: { year, month, day } }) {
-  const usedIngredients = getUsedIngredients(ratedRecipes, seasonMonth, new Date(year, month - 1, day).toISOString())
+export function getFeaturedIngredient({ ratedRecipes, ingredients, seasonalProduce, seasonMonth, today }) {
+  const { year, month, day } = today
+  const inSeasonIngredients = ingredients.filter(ingredient => isIngredientInSeason(ingredient, seasonMonth))
+  const usedIngredients = getUsedIngredients(
+    ratedRecipes,
+    inSeasonIngredients,
+    new Date(year, month - 1, day).toISOString(),
+  )
   const candidateLists = [usedIngredients.filter(isIllustratedProduce), usedIngredients, seasonalProduce]
   const candidates = candidateLists.find(list => list.length > 0)
   if (!candidates) return null

@@ -74,7 +74,7 @@ const useStyles = createStyles(colors => ({
   chevron: { marginLeft: -12, marginRight: -6 },
   texts: { flex: 1 },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, paddingBottom: 2 },
   period: { flexShrink: 1, fontStyle: 'italic' },
   months: { flexDirection: 'row', gap: 3 },
   month: { flex: 1, alignItems: 'center', gap: 3 },
