@@ -10,6 +10,9 @@ import { MAX_BATCH_PHOTO_COUNT } from '../domain/limits'
 import { createStyles } from '../style/createStyles'
 import { RADIUS } from '../style/tokens'
 
+// Above this scale a one-word title breaks inside its tile on a narrow phone.
+const MAX_TITLE_FONT_SCALE = 1.7
+
 const TILES = [
   {
     title: 'Photo',
@@ -50,7 +53,9 @@ export function AddSheet({ isOpen, onClose }) {
             onPress={() => openRoute(route, params)}
           >
             <Icon name={icon} size={28} color='primary' style={styles.icon} />
-            <Text variant='bodyBold'>{title}</Text>
+            <Text variant='bodyBold' maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+              {title}
+            </Text>
             <Text variant='caption' color='textMuted'>
               {hint}
             </Text>

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { Keyboard, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 
 import { Button } from '../../components/core/Button'
 import { InlineMessage } from '../../components/core/InlineMessage'
@@ -21,6 +22,7 @@ const EXAMPLE_TEXT = 'Leek soup\nServes 4\n\n2 leeks\n30 g butter\n\nSoften the 
 /** The optional route params are the initial `text` with its `errorCode`, and the `sourceUrl` that it is copied from. */
 export function PasteTextScreen({ navigation, route: { params = {} } }) {
   const styles = useStyles()
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible)
   const [text, setText] = useState(params.text ?? '')
   const [errorCode, setErrorCode] = useState(params.errorCode)
   const [nextRoute, setNextRoute] = useState(null)
@@ -56,7 +58,9 @@ export function PasteTextScreen({ navigation, route: { params = {} } }) {
         {hasText && <Button variant='link' title='Clear' style={styles.clear} onPress={() => changeText('')} />}
       </ScreenHeader>
       <View style={styles.content}>
-        <Text color='textMuted'>Paste a recipe from a message, a note or a website.</Text>
+        {!isKeyboardVisible && !errorCode && (
+          <Text color='textMuted'>Paste a recipe from a message, a note or a website.</Text>
+        )}
         <Input
           label='Recipe text'
           multiline

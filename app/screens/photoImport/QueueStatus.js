@@ -55,9 +55,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
-    columnGap: 12,
+    columnGap: 4,
   },
   title: { flexShrink: 1 },
   editButton: { justifyContent: 'flex-end' },
-  bar: { marginBottom: 8 },
+  bar: { marginTop: 4, marginBottom: 8 },
 })
