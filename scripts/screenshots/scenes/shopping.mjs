@@ -3,6 +3,7 @@ import { dragLeft, openRecipe, openTab, pressButton } from '../../support/previe
 const LIST_QUERY = 'library=shopping'
 const LONG_PRESS_MS = 800
 const REORDER_TIMEOUT_MS = 1600
+const SHEET_TIMEOUT_MS = 1000
 
 const getRow = (page, name) => page.getByRole('checkbox', { name })
 const openList = page => openTab(page, 'Shopping')
@@ -41,6 +42,8 @@ async function openCategoryOrder(page) {
 async function openChecklist(page, title) {
   await openRecipe(page, title)
   await pressButton(page, 'Add to shopping list')
+  // A click on a sheet that is still opening would scroll its container.
+  await page.waitForTimeout(SHEET_TIMEOUT_MS)
 }
 
 async function dragRow(page, distance) {
