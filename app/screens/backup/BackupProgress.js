@@ -26,6 +26,7 @@ const PHASES = {
 export function BackupProgress({ progress, isCancelling, onCancel }) {
   const { completedCount, totalCount } = progress
   const { illustrationId, tint, title, startRatio, endRatio, hasRecipeCount } = PHASES[progress.phase]
+  const ratio = startRatio + ((endRatio - startRatio) * completedCount) / totalCount
   return (
     <BackupLayout
       illustrationId={illustrationId}
@@ -41,12 +42,12 @@ export function BackupProgress({ progress, isCancelling, onCancel }) {
         />
       }
     >
-      <ProgressBar label={title} progress={startRatio + ((endRatio - startRatio) * completedCount) / totalCount} />
-      {hasRecipeCount && (
-        <Text variant='caption' color='textMuted' style={styles.count}>
-          {`${completedCount.toLocaleString('en-US')} of ${formatCount(totalCount, 'recipe')}`}
-        </Text>
-      )}
+      <ProgressBar label={title} progress={ratio} />
+      <Text variant='caption' color='textMuted' style={styles.count}>
+        {hasRecipeCount
+          ? `${completedCount.toLocaleString('en-US')} of ${formatCount(totalCount, 'recipe')}`
+          : `${Math.round(ratio * 100)}%`}
+      </Text>
     </BackupLayout>
   )
 }

@@ -23,5 +23,5 @@ export function CountPanel({ counts }) {
 
 const useStyles = createStyles(colors => ({
   panel: { flexDirection: 'row', flexWrap: 'wrap', padding: 6, borderRadius: RADIUS, backgroundColor: colors.surface },
-  count: { flexGrow: 1, alignItems: 'center', padding: 8 },
+  count: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 4, paddingVertical: 8 },
 }))
