@@ -6,7 +6,6 @@ const ES_MODULE_PACKAGES = [
   'expo',
   '@expo',
   '@gorhom',
-  '@shopify/flash-list',
   '@iconify-icons',
   '@exodus/bytes',
   'mobx',

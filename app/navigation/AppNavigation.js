@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { useState } from 'react'
 import { PaperProvider } from 'react-native-paper'
 
+import { ModalBackground } from '../components/core/ModalBackground'
 import { useStore } from '../context/StoreContext'
 import { useTheme } from '../context/ThemeContext'
 import { useCalendarRefresh } from '../hooks/useCalendarRefresh'
@@ -22,8 +23,10 @@ export function AppNavigation() {
   return (
     <NavigationContainer initialState={initialState} theme={theme.navigation} documentTitle={{ enabled: false }}>
       <PaperProvider theme={theme.paper}>
-        <StackNavigator />
-        <TimerOverlay />
+        <ModalBackground>
+          <StackNavigator />
+          <TimerOverlay />
+        </ModalBackground>
         <IncomingShareHandler />
       </PaperProvider>
     </NavigationContainer>

@@ -73,7 +73,7 @@ const useStyles = createStyles(colors => ({
     right: 0,
     alignItems: 'center',
     paddingTop: ADD_BUTTON_OVERHANG,
-    paddingHorizontal: 14,
+    paddingHorizontal: '3.5%',
     pointerEvents: 'box-none',
   },
   bar: {
@@ -86,7 +86,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 4px 18px ${colors.shadow}`,
   },
-  addButtonGap: { width: ADD_BUTTON_SIZE },
+  addButtonGap: { flexGrow: 0.8, minWidth: ADD_BUTTON_SIZE - 8, flexBasis: 0 },
   addButtonRing: {
     position: 'absolute',
     top: 0,

@@ -9,11 +9,7 @@ export function getRecipeTitles(testId) {
   return within(screen.getByTestId(testId)).queryAllByRole('button').map(getTitle).filter(isRecipeTitle)
 }
 
-/** Returns the titles in Search's results from top to bottom. FlashList recycles rows, so their tree order differs. */
+/** Returns the titles in Search's results from top to bottom. */
 export function getResultTitles() {
-  const getRowIndex = element => element.props.index ?? getRowIndex(element.parent)
-  return within(screen.getByTestId('search-results'))
-    .queryAllByRole('button', { name: /,/ })
-    .sort((first, second) => getRowIndex(first) - getRowIndex(second))
-    .map(getTitle)
+  return within(screen.getByTestId('search-results')).queryAllByRole('button', { name: /,/ }).map(getTitle)
 }

@@ -5,15 +5,6 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 
-// Jest has no layout, so FlashList gets a fixed window and row size. Its own jestSetup.js does the same, but also
-// replaces FlashList with an export that version 2.0.2 lacks.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 50 }),
-}))
-
 // Metro resolves this package to its source. Jest picks the CommonJS build, whose worklets capture all of React Native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'))
 
@@ -33,3 +24,14 @@ const { Buffer: NodeBuffer } = globalThis
 globalThis.Buffer = undefined
 require('@exodus/bytes/encoding.js')
 globalThis.Buffer = NodeBuffer
+
+// React reports invalid props, keys and updates through console.error.
+beforeEach(() => {
+  jest.spyOn(console, 'error')
+})
+
+afterEach(() => {
+  const messages = console.error.mock.calls.map(([message]) => message)
+  console.error.mockRestore()
+  expect(messages).toEqual([])
+})

@@ -5,9 +5,9 @@ import { Sheet } from './Sheet'
 export function ActionSheet({ actions, onClose, ...props }) {
   return (
     <Sheet onClose={onClose} {...props}>
-      {actions.filter(Boolean).map(({ isDestructive, onPress, ...rowProps }) => (
+      {actions.filter(Boolean).map(({ isDestructive, onPress, ...rowProps }, index) => (
         <ListRow
-          key={rowProps.title}
+          key={index}
           {...rowProps}
           color={isDestructive ? 'error' : undefined}
           onPress={() => {

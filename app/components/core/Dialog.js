@@ -4,6 +4,7 @@ import { Modal, Portal } from 'react-native-paper'
 
 import { createStyles } from '../../style/createStyles'
 import { SCREEN_MARGIN, SHEET_RADIUS } from '../../style/tokens'
+import { useModal } from './ModalBackground'
 import { Text } from './Text'
 
 /** A centred card that stays above the keyboard. Back and the backdrop call `onClose`. */
@@ -13,6 +14,7 @@ export function Dialog({ isOpen, ...props }) {
 
 function OpenDialog({ onClose, title, message, children }) {
   const styles = useStyles()
+  useModal(true, onClose)
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
   return (
     <Portal>

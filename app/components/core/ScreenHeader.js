@@ -34,5 +34,6 @@ const useStyles = createStyles(colors => ({
     paddingBottom: 6,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1, marginLeft: 8 },
+  // The padding keeps the descenders inside a truncated line.
+  title: { flex: 1, marginLeft: 8, paddingVertical: 4 },
 }))

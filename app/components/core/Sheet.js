@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBackHandler } from '../../hooks/useBackHandler'
 import { createStyles } from '../../style/createStyles'
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, SCREEN_MARGIN, SHEET_RADIUS } from '../../style/tokens'
+import { useModal } from './ModalBackground'
 import { SectionHeader } from './SectionHeader'
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS }
@@ -24,6 +25,7 @@ const FooterContext = createContext(null)
 export function Sheet({ isOpen, ...props }) {
   const [isMounted, setIsMounted] = useState(isOpen)
   if (isOpen && !isMounted) setIsMounted(true)
+  useModal(isOpen, props.onClose)
 
   useEffect(() => {
     if (isOpen || !isMounted) return

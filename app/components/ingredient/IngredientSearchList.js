@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
+import { List } from '../core/List'
 import { useStore } from '../../context/StoreContext'
 import { SCREEN_MARGIN } from '../../style/tokens'
 import { Button } from '../core/Button'
@@ -58,11 +58,10 @@ export const IngredientSearchList = observer(function IngredientSearchList({
         style={styles.field}
         onChangeText={setQuery}
       />
-      <FlashList
+      <List
         ref={listRef}
         data={items}
         keyExtractor={({ title, ingredient }) => title ?? ingredient.id}
-        getItemType={({ title }) => (title ? 'title' : 'ingredient')}
         renderItem={renderItem}
         ListHeaderComponent={
           message && !hasQuery ? (
@@ -76,9 +75,6 @@ export const IngredientSearchList = observer(function IngredientSearchList({
             <Button variant='secondary' title='Clear search' onPress={() => setQuery('')} />
           </EmptyState>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode='on-drag'
-        keyboardShouldPersistTaps='handled'
         contentContainerStyle={{ paddingBottom: bottomInset + SCREEN_MARGIN }}
       />
     </>

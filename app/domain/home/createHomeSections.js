@@ -1,4 +1,4 @@
-import { groupByKey } from '../search/groupByKey'
+import { groupByKey } from '../groupByKey'
 
 const MAX_ROW_LENGTH = 10
 

@@ -1,6 +1,6 @@
 const TEMPERATURE_PATTERN = new RegExp(
   [
-    /(-|−)?\b(\d{1,3})/,
+    /(-|−)?\b(\d{1,3}(?:[.,]\d(?!\d))?)/,
     /(?: ?(?:-|–|to) ?(\d{2,3}))?/,
     /( ?(?:[°º˚]|degrees?|deg\b\.?))?/,
     /(?: ?(℃|℉|(?:celsius|centigrade|fahrenheit|c|f)(?![a-zà-ÿ])))?/,
@@ -45,8 +45,9 @@ function readScale(degrees, degreeSign, scaleName) {
 function findTemperatures(text) {
   return [...text.matchAll(TEMPERATURE_PATTERN)].flatMap(match => {
     const [matchedText, minusSign, digits, maxDigits, degreeSign, scaleName] = match
-    const isNegative = minusSign && text[match.index - 1] === ' ' && digits < MIN_DEGREES_WITHOUT_SIGN
-    const values = [isNegative ? -digits : digits, maxDigits].filter(Boolean).map(Number)
+    const degrees = Number(digits.replace(',', '.'))
+    const isNegative = minusSign && text[match.index - 1] === ' ' && degrees < MIN_DEGREES_WITHOUT_SIGN
+    const values = [isNegative ? -degrees : degrees, ...(maxDigits ? [Number(maxDigits)] : [])]
     const scale = readScale(values[0], degreeSign, scaleName)
     const isDecimalPart = /\d[.,]$/.test(text.slice(Math.max(0, match.index - 2), match.index))
     if (!scale || isDecimalPart) return []

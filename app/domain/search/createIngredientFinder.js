@@ -1,6 +1,6 @@
 import { singularizeWord } from '../inflection'
 import { findSimilarTerms, getCharacterMask } from './editDistance'
-import { groupByKey } from './groupByKey'
+import { groupByKey } from '../groupByKey'
 import { splitWords, toSearchText } from './searchText'
 
 // A shorter word is too often one edit from an unrelated food: "soup" and "sour cream".

@@ -1,4 +1,4 @@
-import { groupByKey } from './groupByKey'
+import { groupByKey } from '../groupByKey'
 
 /** Returns `includeVarieties(ingredientIds)`, which adds the ids of their varieties at any depth. */
 export function createVarietyFinder(ingredients) {

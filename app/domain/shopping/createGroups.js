@@ -1,6 +1,6 @@
 import { convertAmount } from '../quantities/convertAmount'
 import { getAmountRank, getCompatibilityKey, sumAmounts } from './amounts'
-import { groupBy } from './groupBy'
+import { groupByKey } from '../groupByKey'
 import { collectSourceRecipeIds, getProductKey } from './mergeItems'
 
 /**
@@ -44,11 +44,11 @@ function createProductRows(items, ingredient, unitSystem) {
  * varieties of an ingredient together and the checked rows last.
  */
 export function createGroups(items, { getIngredient, unitSystem, categoryOrder }) {
-  const rows = [...groupBy(items, getProductKey).values()].flatMap(productItems =>
+  const rows = [...groupByKey(items, getProductKey).values()].flatMap(productItems =>
     createProductRows(productItems, getIngredient(productItems[0].ingredientId), unitSystem),
   )
   const getFamilyKey = row => getIngredient(row.ingredientId)?.parentId ?? row.productKey
-  const rowsByCategory = groupBy([...groupBy(rows, getFamilyKey).values()].flat(), row => row.shoppingCategory)
+  const rowsByCategory = groupByKey([...groupByKey(rows, getFamilyKey).values()].flat(), row => row.shoppingCategory)
 
   return categoryOrder
     .filter(shoppingCategory => rowsByCategory.has(shoppingCategory))

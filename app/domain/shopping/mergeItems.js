@@ -1,7 +1,7 @@
 import { toSingular } from '../inflection'
 import { normalizeText } from '../normalizeText'
 import { getAmountRank, getCompatibilityKey, hasAmount, sumAmounts } from './amounts'
-import { groupBy } from './groupBy'
+import { groupByKey } from '../groupByKey'
 import { createSharedNamer } from './itemNames'
 
 /** Returns a key that is equal for items of one ingredient or, without an ingredient, of one name. */
@@ -11,7 +11,7 @@ export const collectSourceRecipeIds = items => [...new Set(items.flatMap(item =>
 
 /** Groups the items of one product by compatible unit. Items without an amount join the first group by rank. */
 function groupCompatibleItems(items) {
-  const groups = [...groupBy(items.filter(hasAmount), getCompatibilityKey).values()]
+  const groups = [...groupByKey(items.filter(hasAmount), getCompatibilityKey).values()]
   const [firstGroup = [], ...otherGroups] = groups.sort((a, b) => getAmountRank(a[0]) - getAmountRank(b[0]))
   return [items.filter(item => !hasAmount(item) || firstGroup.includes(item)), ...otherGroups]
 }
@@ -35,7 +35,7 @@ function mergeProductItems(items, catalogue) {
  */
 export function mergeItems(items, catalogue) {
   const uncheckedItems = items.filter(item => !item.checked)
-  const mergedItems = [...groupBy(uncheckedItems, getProductKey).values()].flatMap(productItems =>
+  const mergedItems = [...groupByKey(uncheckedItems, getProductKey).values()].flatMap(productItems =>
     mergeProductItems(productItems, catalogue),
   )
   return [...mergedItems, ...items.filter(item => item.checked)].sort((a, b) => a.position - b.position)

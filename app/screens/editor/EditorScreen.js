@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { Button } from '../../components/core/Button'
+import { DiscardPrompt } from '../../components/core/DiscardPrompt'
 import { InlineMessage } from '../../components/core/InlineMessage'
 import { Screen } from '../../components/core/Screen'
 import { ScreenFooter } from '../../components/core/ScreenFooter'
@@ -17,7 +18,6 @@ import { EditorStore } from '../../store/editor/EditorStore'
 import { SCREEN_MARGIN } from '../../style/tokens'
 import { BasicFields } from './BasicFields'
 import { DetailFields } from './DetailFields'
-import { DiscardPrompt } from './DiscardPrompt'
 import { ErrorAnchorContext, useErrorScrolling } from './errorScrolling'
 import { IngredientFields } from './IngredientFields'
 import { ImportSource } from './review/ImportSource'
@@ -93,9 +93,14 @@ const Editor = observer(function Editor({ parameters }) {
       <ScreenFooter message={status === 'failed' && <InlineMessage tone='error'>{SAVE_ERROR_MESSAGE}</InlineMessage>}>
         <Button title='Save recipe' isBusy={status === 'saving'} onPress={saveRecipe} />
       </ScreenFooter>
-      <DiscardPrompt editor={editor} />
+      <EditorDiscardPrompt editor={editor} />
     </Screen>
   )
+})
+
+// A separate observer, so that the first change does not render the whole form again.
+const EditorDiscardPrompt = observer(function EditorDiscardPrompt({ editor }) {
+  return <DiscardPrompt hasUnsavedChanges={editor.hasUnsavedChanges} isSaving={editor.status === 'saving'} />
 })
 
 const styles = StyleSheet.create({

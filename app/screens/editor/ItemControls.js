@@ -2,26 +2,18 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '../../components/core/IconButton'
+import { MoveButtons } from '../../components/core/MoveButtons'
 
 /** Move and Remove for the active item of `list`, after an optional input (`children`). */
 export const ItemControls = observer(function ItemControls({ form, list, item, label, children }) {
-  const index = list.items.indexOf(item)
   return (
     <View style={styles.controls}>
       <View style={styles.input}>{children}</View>
-      <IconButton
-        icon='arrow-up'
-        size={20}
-        label={`Move ${label} up`}
-        disabled={index === 0}
-        onPress={() => list.move(item, -1)}
-      />
-      <IconButton
-        icon='arrow-down'
-        size={20}
-        label={`Move ${label} down`}
-        disabled={index === list.items.length - 1}
-        onPress={() => list.move(item, 1)}
+      <MoveButtons
+        label={label}
+        index={list.items.indexOf(item)}
+        itemCount={list.items.length}
+        onMove={offset => list.move(item, offset)}
       />
       <IconButton
         icon='trash-can-outline'

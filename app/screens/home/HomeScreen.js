@@ -1,8 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { useRef } from 'react'
 
+import { List } from '../../components/core/List'
 import { TabScreen, TabTitle } from '../../components/core/TabScreen'
 import { useStore } from '../../context/StoreContext'
 import { MONTH_NAMES } from '../../domain/seasons'
@@ -22,11 +22,10 @@ export const HomeScreen = observer(function HomeScreen() {
 
   return (
     <TabScreen>
-      <FlashList
+      <List
         ref={listRef}
         data={home.sections}
         keyExtractor={section => section.key}
-        getItemType={section => section.type}
         renderItem={renderSection}
         ListHeaderComponent={
           <>
@@ -35,7 +34,6 @@ export const HomeScreen = observer(function HomeScreen() {
           </>
         }
         ListEmptyComponent={EmptyLibrary}
-        maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom }}
       />

@@ -32,7 +32,7 @@ export function HomeSection({ section: { type, title, recipes, filters, ingredie
 
   return (
     <View testID={title} style={styles.section}>
-      <SectionHeader title={title} style={[styles.inset, styles.header]}>
+      <SectionHeader title={title} style={styles.inset}>
         {hasRecipes && <Button variant='link' title='See all' aria-label={`See all: ${title}`} onPress={openSearch} />}
       </SectionHeader>
       {hasRecipes ? (
@@ -53,6 +53,5 @@ const styles = StyleSheet.create({
   section: { gap: 2, paddingBottom: 16 },
   featuredSection: { gap: 12, paddingTop: 4 },
   inset: { marginHorizontal: SCREEN_MARGIN },
-  header: { alignContent: 'center' },
   message: { marginBottom: 6 },
 })

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { List } from '../../components/core/List'
 import { Button } from '../../components/core/Button'
 import { EmptyState } from '../../components/core/EmptyState'
 import { IconButton } from '../../components/core/IconButton'
@@ -47,7 +47,7 @@ const IngredientDetail = observer(function IngredientDetail({ ingredient, onBack
       <View style={[styles.bar, { paddingTop: insets.top + 6, backgroundColor: background }]}>
         <IconButton icon='arrow-left' label='Back' onPress={onBack} />
       </View>
-      <FlashList
+      <List
         data={summaries}
         keyExtractor={summary => summary.id}
         renderItem={({ item }) => <RecipeRow summary={item} />}
@@ -70,7 +70,6 @@ const IngredientDetail = observer(function IngredientDetail({ ingredient, onBack
             <AddRecipeButtons />
           </View>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
       />
     </Screen>

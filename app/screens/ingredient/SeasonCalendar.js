@@ -43,7 +43,7 @@ export const SeasonCalendar = observer(function SeasonCalendar({ ingredient }) {
 
   return (
     <View>
-      <SectionHeader title='Season' style={styles.header}>
+      <SectionHeader title='Season'>
         <Text variant='caption' color='textMuted' maxFontSizeMultiplier={1.5}>
           Tap a month to change it
         </Text>
@@ -60,7 +60,6 @@ export const SeasonCalendar = observer(function SeasonCalendar({ ingredient }) {
 })
 
 const useStyles = createStyles(colors => ({
-  header: { alignContent: 'center' },
   row: { flexDirection: 'row', marginHorizontal: -(RING_WIDTH + CELL_PADDING) },
   cell: {
     flex: 1,

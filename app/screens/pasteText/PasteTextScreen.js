@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
 import { Button } from '../../components/core/Button'
+import { DiscardPrompt } from '../../components/core/DiscardPrompt'
 import { InlineMessage } from '../../components/core/InlineMessage'
 import { Input } from '../../components/core/Input'
 import { KeyboardScreen } from '../../components/core/KeyboardScreen'
@@ -14,7 +15,6 @@ import { createDraft } from '../../parsing/createDraft'
 import { classifyText, isTextTooLong, TEXT_ERROR_MESSAGES } from '../../store/imports/classifyText'
 import { createStyles } from '../../style/createStyles'
 import { RADIUS, SCREEN_MARGIN } from '../../style/tokens'
-import { DiscardPrompt } from '../editor/DiscardPrompt'
 import { getTextRoute } from './getTextRoute'
 
 const EXAMPLE_TEXT = 'Leek soup\nServes 4\n\n2 leeks\n30 g butter\n\nSoften the leeks in the butter…'
@@ -78,7 +78,7 @@ export function PasteTextScreen({ navigation, route: { params = {} } }) {
           <Button icon='clipboard-outline' title='Paste' onPress={paste} />
         )}
       </ScreenFooter>
-      <DiscardPrompt editor={{ hasUnsavedChanges: hasText && !nextRoute }} />
+      <DiscardPrompt hasUnsavedChanges={hasText && !nextRoute} />
     </KeyboardScreen>
   )
 }

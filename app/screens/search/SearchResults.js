@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { List } from '../../components/core/List'
 import { Button } from '../../components/core/Button'
 import { EmptyState } from '../../components/core/EmptyState'
 import { Text } from '../../components/core/Text'
@@ -43,7 +43,7 @@ export const SearchResults = observer(function SearchResults({ query, onOpenReci
   )
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       testID='search-results'
       data={matches}
@@ -51,9 +51,6 @@ export const SearchResults = observer(function SearchResults({ query, onOpenReci
       renderItem={renderRow}
       ListHeaderComponent={matches.length > 0 ? header : null}
       ListEmptyComponent={<NoResults />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode='on-drag'
-      keyboardShouldPersistTaps='handled'
       contentContainerStyle={{ paddingBottom }}
     />
   )

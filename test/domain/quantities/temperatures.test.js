@@ -23,6 +23,7 @@ test.each([
 test.each([
   ['Heat the oven to 350°F', 'asWritten'],
   ['Heat the oven to 180°C', 'metric'],
+  ['Heat the oven to 225°F (107.2°C)', 'metric'],
   ['Heat the oven to 180C/160C fan/350F', 'imperial'],
   ['Heat the oven to 200 degrees', 'imperial'],
   ['Turn the dough 90°', 'metric'],

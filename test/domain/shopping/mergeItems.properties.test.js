@@ -4,7 +4,7 @@ import { getUnit } from '../../../app/domain/quantities/units'
 import { getCompatibilityKey, hasAmount, NO_AMOUNT } from '../../../app/domain/shopping/amounts'
 import { createGroups } from '../../../app/domain/shopping/createGroups'
 import { formatShoppingAmount } from '../../../app/domain/shopping/formatShoppingAmount'
-import { groupBy } from '../../../app/domain/shopping/groupBy'
+import { groupByKey } from '../../../app/domain/groupByKey'
 import { mergeItems } from '../../../app/domain/shopping/mergeItems'
 import { SHOPPING_CATEGORIES } from '../../../app/domain/shoppingCategories'
 
@@ -45,7 +45,9 @@ const addOneByOne = items =>
 function getTotals(items) {
   const getBaseQuantity = item => item.quantity * (getUnit(item.unit)?.size ?? 1)
   const sumGroup = group => group.reduce((sum, item) => sum + getBaseQuantity(item), 0)
-  return Object.fromEntries([...groupBy(items.filter(hasAmount), getKey)].map(([key, group]) => [key, sumGroup(group)]))
+  return Object.fromEntries(
+    [...groupByKey(items.filter(hasAmount), getKey)].map(([key, group]) => [key, sumGroup(group)]),
+  )
 }
 
 test('conserves the totals', () => {

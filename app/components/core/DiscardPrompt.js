@@ -1,17 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import { ConfirmDialog } from '../../components/core/ConfirmDialog'
+import { ConfirmDialog } from './ConfirmDialog'
 
-/** Intercepts Back, the close button and the iOS swipe while the editor has unsaved changes. */
-export const DiscardPrompt = observer(function DiscardPrompt({ editor }) {
+/** Intercepts Back, the close button and the iOS swipe while `hasUnsavedChanges`. During a save it ignores them. */
+export function DiscardPrompt({ hasUnsavedChanges, isSaving = false }) {
   const navigation = useNavigation()
   const [pendingAction, setPendingAction] = useState(null)
 
-  usePreventRemove(editor.hasUnsavedChanges, ({ data }) => {
-    if (editor.status === 'saving') return
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isSaving) return
     Keyboard.dismiss()
     setPendingAction(data.action)
   })
@@ -33,4 +32,4 @@ export const DiscardPrompt = observer(function DiscardPrompt({ editor }) {
       onClose={() => setPendingAction(null)}
     />
   )
-})
+}
