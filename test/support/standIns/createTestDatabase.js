@@ -1,7 +1,5 @@
-// The asm.js build also runs under node --jitless, which has no WebAssembly. sql.js deprecates it after 1.14.
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js'
-
 import { createDiskFullError, interceptStatements } from '../../../dev/standIns/databaseFaults'
+import { loadSqlJs } from './loadSqlJs'
 
 /** Converts expo-sqlite's arguments (variadic values, one array, or one object of named values) for sql.js. */
 function getBindings(params) {
@@ -49,7 +47,7 @@ function createConnection(sqlite) {
 
 /** Returns openDatabase and its controls. Every connection opens the same file, which starts as `initialBytes`. */
 export async function createTestDatabase(initialBytes) {
-  const { Database } = await initSqlJs()
+  const { Database } = await loadSqlJs()
   const sqlite = new Database(initialBytes?.slice())
   let shouldFail = null
 
