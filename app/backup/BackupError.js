@@ -1,10 +1,13 @@
-/** A reason to stop an export or import. `code` selects the user's message, and `recipeTitle` can be part of it. */
+/**
+ * A reason to stop an export or import. `code` selects the user's message. `location` says where a backup is damaged:
+ * `sectionName` is the key of a top-level member, and `recipeTitle` names a recipe.
+ */
 export class BackupError extends Error {
   name = 'BackupError'
 
-  constructor(code, message, { recipeTitle, cause } = {}) {
+  constructor(code, message, { location, cause } = {}) {
     super(message, { cause })
     this.code = code
-    this.recipeTitle = recipeTitle
+    this.location = location
   }
 }

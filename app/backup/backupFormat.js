@@ -85,5 +85,3 @@ export const recipeSchema = recipeContentSchema.extend({
 
 /** Base64, or null for an image whose file was missing at export. */
 export const imageSchema = z.string().nullable()
-
-export const getImageNames = ({ imageUri, sourceImageUris }) => [imageUri, ...sourceImageUris].filter(Boolean)

@@ -2,12 +2,13 @@ import { toBase64 } from '@exodus/bytes/base64.js'
 
 import { selectRecipeHeaders } from '../database/backupRepository'
 import { selectCategories } from '../database/categoryRepository'
+import { getRecipeImageNames } from '../database/imageRepository'
 import { selectIngredients } from '../database/ingredientRepository'
 import { selectRecipes } from '../database/recipeRepository'
 import { selectShoppingItems } from '../database/shoppingRepository'
 import { wrapStorageErrors } from '../database/StorageError'
 import { MAX_BACKUP_BYTES, MAX_BACKUP_RECIPE_COUNT } from '../domain/limits'
-import { FORMAT_NAME, FORMAT_VERSION, getImageNames, settingsSchema } from './backupFormat'
+import { FORMAT_NAME, FORMAT_VERSION, settingsSchema } from './backupFormat'
 import { JsonFileWriter } from './json/JsonFileWriter'
 
 const BATCH_SIZE = 100
@@ -26,7 +27,7 @@ async function writeImages(writer, { fileStorage, tracker, headers, result, maxI
   while (result.recipeCount < endIndex) {
     const header = headers[result.recipeCount]
     await tracker.report('exporting', result.recipeCount, headers.length)
-    for (const name of getImageNames(header)) {
+    for (const name of getRecipeImageNames(header)) {
       const bytes = await fileStorage.readFile(name).catch(() => null)
       const isMissing = !bytes?.length
       await writer.writeValue(isMissing ? null : toBase64(bytes), name)

@@ -35,7 +35,7 @@ async function openSource(file, tracker) {
  * Runs `merge(context)` in one transaction. It fills in `summary`, and passes the name of every image that it stores
  * or replaces to `trackImage`: after a commit or a rollback, those that nothing refers to are deleted.
  */
-async function runMerge(merge, { database, services, images, ingredients, settings }, tracker) {
+async function runMerge(merge, { changeLibrary, services, images, ingredients, settings }, tracker) {
   const summary = {
     ...{ addedCount: 0, updatedCount: 0, unchangedCount: 0 },
     ...{ categoryCount: 0, ingredientEditCount: 0, shoppingItemCount: 0 },
@@ -48,7 +48,7 @@ async function runMerge(merge, { database, services, images, ingredients, settin
   }
 
   try {
-    await database.runInTransaction(async connection => {
+    await changeLibrary(async connection => {
       const storedHeaders = new Map((await selectRecipeHeaders(connection)).map(header => [header.id, header]))
       await merge({ connection, services, images, ingredients, settings, tracker, storedHeaders, summary, trackImage })
       await tracker.checkCancellation()
@@ -61,7 +61,7 @@ async function runMerge(merge, { database, services, images, ingredients, settin
 
 /**
  * Imports the backup, Paprika export or Mela export at `uri`, completely or not at all, and returns the summary.
- * `notices` in it are `{ recipeTitle, code }`. The caller reloads the stores.
+ * `notices` in it are `{ recipeTitle, code }`.
  */
 export async function importFile(uri, stores, tracker) {
   const file = stores.services.fileStorage.openTemporaryFile(uri)

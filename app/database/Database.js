@@ -7,6 +7,19 @@ const createConnection = sqlite => ({
   executeScript: sql => wrapStorageErrors(() => sqlite.execAsync(sql)),
 })
 
+async function executeTransaction(connection, operation) {
+  await connection.executeScript('BEGIN IMMEDIATE')
+  try {
+    const result = await operation(connection)
+    await connection.executeScript('COMMIT')
+    return result
+  } catch (error) {
+    // A full disk can end the transaction by itself. ROLLBACK then fails, and must not hide the original error.
+    await connection.executeScript('ROLLBACK').catch(() => {})
+    throw error
+  }
+}
+
 /**
  * Serializes all access to one SQLite connection, because a query issued during another caller's transaction would
  * become part of it. An operation must not await another `run` or `runInTransaction`: that is a deadlock.
@@ -39,18 +52,15 @@ export class Database {
     return result
   }
 
-  runInTransaction(operation) {
+  /**
+   * Queues `operation(connection)` in a transaction. The synchronous `onCommit(result)` runs before the next queued
+   * operation, so memory that it updates is never behind the database for that operation.
+   */
+  runInTransaction(operation, onCommit) {
     return this.run(async connection => {
-      await connection.executeScript('BEGIN IMMEDIATE')
-      try {
-        const result = await operation(connection)
-        await connection.executeScript('COMMIT')
-        return result
-      } catch (error) {
-        // A full disk can end the transaction by itself. ROLLBACK then fails, and must not hide the original error.
-        await connection.executeScript('ROLLBACK').catch(() => {})
-        throw error
-      }
+      const result = await executeTransaction(connection, operation)
+      onCommit?.(result)
+      return result
     })
   }
 

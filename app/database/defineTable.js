@@ -1,3 +1,9 @@
+// expo-sqlite on iOS cuts text at a NUL, and a lone surrogate has no UTF-8 form, so it would be read back longer.
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu
+
+const encodeScalar = value =>
+  typeof value === 'string' ? value.replace(UNSTORABLE_CHARACTER_PATTERN, '\ufffd') : (value ?? null)
+
 /**
  * Returns the generic statements of one table. Rows are plain objects keyed by column name: `jsonColumns` hold any
  * JSON value and `booleanColumns` hold booleans. Bulk statements bind one JSON array, so that any number of rows
@@ -17,7 +23,7 @@ export function defineTable({ name, keyColumns = ['id'], columns, jsonColumns = 
   function encodeRow(row) {
     return allColumns.map(column => {
       if (booleanColumns.includes(column)) return row[column] ? 1 : 0
-      return jsonColumns.includes(column) ? JSON.stringify(row[column] ?? null) : (row[column] ?? null)
+      return jsonColumns.includes(column) ? JSON.stringify(row[column] ?? null) : encodeScalar(row[column])
     })
   }
 

@@ -1,11 +1,17 @@
-/** Returns the set of stored image names that a recipe or an import job refers to. */
-export async function selectReferencedImageNames(connection) {
-  const [{ names }] = await connection.selectAll(`
-    SELECT json_group_array(name) AS names FROM (
-      SELECT imageUri AS name FROM recipe
-      UNION ALL SELECT value FROM recipe, json_each(sourceImageUris)
-      UNION ALL SELECT imageUri FROM importJob
-      UNION ALL SELECT value FROM importJob, json_each(pageUris)
-    ) WHERE name IS NOT NULL`)
-  return new Set(JSON.parse(names))
+export const getRecipeImageNames = ({ imageUri, sourceImageUris }) => [imageUri, ...sourceImageUris].filter(Boolean)
+
+/** Returns those of the stored image `names` that no recipe, import job or interrupted editor refers to. */
+export async function selectUnreferencedImageNames(connection, names) {
+  const rows = await connection.selectAll(
+    `WITH editor AS (SELECT value AS parameters FROM setting WHERE key = 'interruptedEditor')
+     SELECT value AS name FROM json_each(?)
+     EXCEPT SELECT imageUri FROM recipe
+     EXCEPT SELECT value FROM recipe, json_each(sourceImageUris)
+     EXCEPT SELECT imageUri FROM importJob
+     EXCEPT SELECT value FROM importJob, json_each(pageUris)
+     EXCEPT SELECT parameters ->> '$.formState.fields.imageUri' FROM editor
+     EXCEPT SELECT value FROM editor, json_each(parameters, '$.sourceImageUris')`,
+    [JSON.stringify(names)],
+  )
+  return rows.map(row => row.name)
 }

@@ -1,4 +1,5 @@
 import { defineTable } from './defineTable'
+import { relinkIngredientRows } from './recipeRepository'
 
 const ingredientTable = defineTable({
   name: 'ingredient',
@@ -29,7 +30,7 @@ export async function deleteUnusedIngredients(connection) {
 /** Moves every reference to `sourceId` to `target`, stores `target` and deletes the source. Call it in a transaction. */
 export async function replaceIngredient(connection, sourceId, target) {
   const parameters = [target.id, sourceId]
-  await connection.execute('UPDATE recipeIngredient SET ingredientId = ? WHERE ingredientId = ?', parameters)
+  await relinkIngredientRows(connection, sourceId, target.id)
   await connection.execute('UPDATE shoppingItem SET shoppingCategory = ?, ingredientId = ? WHERE ingredientId = ?', [
     target.shoppingCategory,
     ...parameters,

@@ -7,7 +7,8 @@ const recipeTable = defineTable({
     ...['title', 'description', 'categoryId', 'servings', 'prepMin', 'cookMin', 'restMin', 'imageUri', 'userNotes'],
     ...['source', 'sourceUrl', 'kcal', 'proteinG', 'carbsG', 'fatG', 'createdAt', 'updatedAt'],
   ],
-  jsonColumns: ['sourceImageUris'],
+  // `ingredientIds` repeats the distinct ids of the recipe's rows, so that start-up reads no recipeIngredient row.
+  jsonColumns: ['sourceImageUris', 'ingredientIds'],
   booleanColumns: ['isFavorite'],
 })
 
@@ -20,24 +21,35 @@ const ingredientRowTable = defineTable({
 
 const stepTable = defineTable({ name: 'step', keyColumns: ['recipeId', 'position'], columns: ['id', 'text'] })
 
+const SUMMARY_COLUMNS = [
+  ...['id', 'title', 'categoryId', 'prepMin', 'cookMin', 'restMin', 'imageUri', 'sourceUrl'],
+  ...['isFavorite', 'createdAt', 'updatedAt'],
+]
+
 const createChildRows = (recipes, listName) =>
   recipes.flatMap(recipe => recipe[listName].map((row, position) => ({ ...row, recipeId: recipe.id, position })))
 
-/** Returns what Home and Search need of all recipes, or of the one with `recipeId`, newest first. */
+/**
+ * Returns what Home and Search need of all recipes, or of the one with `recipeId`, newest first. The result is one JSON
+ * text, because expo-sqlite converts each value of each row separately.
+ */
 export async function selectRecipeSummaries(connection, recipeId) {
-  const rows = await connection.selectAll(
-    `SELECT id, title, categoryId, prepMin, cookMin, restMin, imageUri, sourceUrl, isFavorite, createdAt, updatedAt,
-       (SELECT json_group_array(ingredientId)
-        FROM (SELECT ingredientId FROM recipeIngredient WHERE recipeId = recipe.id ORDER BY position)) AS ingredientIds
-     FROM recipe ${recipeId ? 'WHERE id = ?' : ''} ORDER BY createdAt DESC, rowid DESC`,
+  const [{ json }] = await connection.selectAll(
+    `SELECT json_group_array(json_object(
+       ${SUMMARY_COLUMNS.map(column => `'${column}', ${column}`).join(', ')}, 'ingredientIds', json(ingredientIds)
+     )) AS json
+     FROM (
+       SELECT ${SUMMARY_COLUMNS.join(', ')}, ingredientIds FROM recipe ${recipeId ? 'WHERE id = ?' : ''}
+       ORDER BY createdAt DESC, rowid DESC
+     )`,
     recipeId ? [recipeId] : [],
   )
-  for (const row of rows) {
-    row.totalMin = getTotalMinutes(row)
-    row.isFavorite = row.isFavorite === 1
-    row.ingredientIds = [...new Set(JSON.parse(row.ingredientIds))]
+  const summaries = JSON.parse(json)
+  for (const summary of summaries) {
+    summary.totalMin = getTotalMinutes(summary)
+    summary.isFavorite = summary.isFavorite === 1
   }
-  return rows
+  return summaries
 }
 
 /** Returns the complete recipes with `recipeIds`, in three queries. */
@@ -49,7 +61,7 @@ export async function selectRecipes(connection, recipeIds) {
     parameters,
   )
   const recipesById = new Map(
-    recipeRows.map(({ kcal, proteinG, carbsG, fatG, ...fields }) => [
+    recipeRows.map(({ kcal, proteinG, carbsG, fatG, ingredientIds, ...fields }) => [
       fields.id,
       { ...fields, nutrition: { kcal, proteinG, carbsG, fatG }, ingredients: [], steps: [] },
     ]),
@@ -67,12 +79,27 @@ export async function selectRecipes(connection, recipeIds) {
 /** Inserts or replaces complete recipes. Call it inside a transaction. */
 export async function upsertRecipes(connection, recipes) {
   const recipeIds = recipes.map(recipe => recipe.id)
-  const recipeRows = recipes.map(recipe => ({ ...recipe, ...recipe.nutrition }))
+  const recipeRows = recipes.map(recipe => ({
+    ...recipe,
+    ...recipe.nutrition,
+    ingredientIds: [...new Set(recipe.ingredients.map(row => row.ingredientId))],
+  }))
   await recipeTable.upsertRows(connection, recipeRows)
   await ingredientRowTable.deleteRows(connection, recipeIds)
   await ingredientRowTable.upsertRows(connection, createChildRows(recipes, 'ingredients'))
   await stepTable.deleteRows(connection, recipeIds)
   await stepTable.upsertRows(connection, createChildRows(recipes, 'steps'))
+}
+
+/** Links the rows of `sourceId` to `targetId` in every recipe. Call it inside a transaction. */
+export async function relinkIngredientRows(connection, sourceId, targetId) {
+  await connection.execute(
+    `UPDATE recipe
+     SET ingredientIds = (SELECT json_group_array(DISTINCT iif(value = ?, ?, value)) FROM json_each(ingredientIds))
+     WHERE id IN (SELECT recipeId FROM recipeIngredient WHERE ingredientId = ?)`,
+    [sourceId, targetId, sourceId],
+  )
+  await connection.execute('UPDATE recipeIngredient SET ingredientId = ? WHERE ingredientId = ?', [targetId, sourceId])
 }
 
 export const updateRecipeFavorite = (connection, recipeId, isFavorite) =>

@@ -1,6 +1,6 @@
 import { DEFAULT_CATEGORY_NAMES } from '../data/defaultCategories'
 import { selectCategories, upsertCategories } from './categoryRepository'
-import { selectIngredients, upsertIngredients } from './ingredientRepository'
+import { deleteUnusedIngredients, selectIngredients, upsertIngredients } from './ingredientRepository'
 
 const SCALAR_FIELDS = ['name', 'displayName', 'shoppingCategory', 'parentId', 'illustrationId', 'gramsPerCup']
 
@@ -34,19 +34,27 @@ function findCatalogueUpdates(catalogue, ingredients) {
 }
 
 /** Stores the default categories on first launch. The last category cannot be deleted, so this happens once. */
-export async function seedCategories(connection, createId) {
+async function seedCategories(connection, createId) {
   if ((await selectCategories(connection)).length > 0) return
 
   const categories = DEFAULT_CATEGORY_NAMES.map((name, position) => ({ id: createId(), name, position }))
   await upsertCategories(connection, categories)
 }
 
-/** Brings the stored ingredients up to date with `catalogue` and returns them. An unchanged catalogue writes nothing. */
+/** Brings the stored ingredients up to date with `catalogue`. An unchanged catalogue writes nothing. */
 export async function seedIngredients(connection, catalogue) {
   const ingredients = await selectIngredients(connection)
-  const updates = findCatalogueUpdates(catalogue, ingredients)
-  if (updates.length === 0) return ingredients
+  try {
+    await upsertIngredients(connection, findCatalogueUpdates(catalogue, ingredients))
+  } catch (error) {
+    // On a full disk the previous catalogue still opens the library, and the next start-up repeats the update.
+    if (ingredients.length === 0) throw error
+  }
+}
 
-  await upsertIngredients(connection, updates)
-  return selectIngredients(connection)
+/** Prepares the database at each start-up. Only a failure of the first launch's writes rejects. */
+export async function seedDatabase(connection, { catalogue, createId }) {
+  await seedCategories(connection, createId)
+  await deleteUnusedIngredients(connection).catch(() => {})
+  await seedIngredients(connection, catalogue)
 }

@@ -4,25 +4,24 @@ import { BackupError } from '../backup/BackupError'
 import { exportBackup } from '../backup/exportBackup'
 import { importFile } from '../backup/importFile'
 import { ProgressTracker } from '../backup/ProgressTracker'
-import { selectReferencedImageNames } from '../database/imageRepository'
 import { StorageError } from '../database/StorageError'
 
 const IDLE_STATE = { status: 'idle' }
 
 function describeFailure(error) {
-  if (error instanceof BackupError) return { errorCode: error.code, recipeTitle: error.recipeTitle }
+  if (error instanceof BackupError) return { errorCode: error.code, ...error.location }
   return { errorCode: error instanceof StorageError ? 'storageFull' : 'unexpected' }
 }
 
 /**
  * Runs one export or import at a time. `state.status` is 'idle', 'running' (with `progress`, which is null until the
- * work starts, and `isCancelling`), 'exported' (`result`), 'imported' (`summary`) or 'failed' (`errorCode`).
+ * work starts, and `isCancelling`), 'exported' (`result`), 'imported' (`summary`) or 'failed' (`errorCode`, and the
+ * `location` fields of a BackupError).
  */
 export class BackupStore {
   state = IDLE_STATE
   #root
   #tracker = null
-  #isDisposed = false
 
   constructor(root) {
     this.#root = root
@@ -33,13 +32,7 @@ export class BackupStore {
     return this.state.status === 'running'
   }
 
-  async load() {
-    await this.#root.services.fileStorage.clearTemporaryFiles().catch(() => {})
-    this.#createMissingThumbnails()
-  }
-
   dispose() {
-    this.#isDisposed = true
     this.#tracker?.cancel()
   }
 
@@ -66,7 +59,7 @@ export class BackupStore {
       if (!document) return IDLE_STATE
       try {
         const summary = await importFile(document.uri, this.#root, tracker)
-        await this.#reloadLibrary()
+        this.#root.images.createMissingThumbnails()
         return { status: 'imported', summary }
       } finally {
         await fileStorage.deleteTemporaryFile(document.uri).catch(() => {})
@@ -104,25 +97,6 @@ export class BackupStore {
       if (error instanceof StorageError) throw error
     } finally {
       setKeepAwake(false)
-    }
-  }
-
-  /** The import is committed by now, so a failure here must not be reported as an unchanged library. */
-  async #reloadLibrary() {
-    try {
-      await this.#root.loadLibrary()
-    } catch (cause) {
-      throw new BackupError('reloadFailed', cause.message, { cause })
-    }
-    this.#createMissingThumbnails()
-  }
-
-  /** Restored images have no thumbnail. This runs in the background, and continues at the next launch. */
-  async #createMissingThumbnails() {
-    const { database, images } = this.#root
-    for (const name of await database.run(selectReferencedImageNames).catch(() => [])) {
-      if (this.#isDisposed) return
-      if (images.hasImage(name)) await images.createThumbnail(name)
     }
   }
 }

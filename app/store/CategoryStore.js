@@ -1,7 +1,6 @@
-import { computed, makeObservable, observableRef, runInAction } from 'mobx'
+import { action, computed, makeObservable, observableRef } from 'mobx'
 
-import { deleteCategories, selectCategories, upsertCategories } from '../database/categoryRepository'
-import { seedCategories } from '../database/seedDatabase'
+import { deleteCategories, upsertCategories } from '../database/categoryRepository'
 import {
   cleanCategoryName,
   findCategoryByName,
@@ -17,7 +16,7 @@ export class CategoryStore {
   // `root.recipes` is read on use, because the recipe store is created after this one.
   constructor(root) {
     this.#root = root
-    makeObservable(this, { all: observableRef, recipeCountsById: computed })
+    makeObservable(this, { all: observableRef, recipeCountsById: computed, setCategories: action })
   }
 
   get recipeCountsById() {
@@ -26,11 +25,8 @@ export class CategoryStore {
     return counts
   }
 
-  async load() {
-    const { database, services } = this.#root
-    await database.run(connection => seedCategories(connection, services.createId))
-    const categories = await database.run(selectCategories)
-    runInAction(() => (this.all = categories))
+  setCategories(categories) {
+    this.all = categories
   }
 
   getById(categoryId) {
@@ -96,7 +92,7 @@ export class CategoryStore {
       // One statement each: a deletion leaves a gap in the stored positions, which keeps the order.
       if (deletedIds.length > 0) await deleteCategories(connection, deletedIds)
       else await upsertCategories(connection, categories)
-      runInAction(() => (this.all = categories))
+      this.setCategories(categories)
     })
   }
 }

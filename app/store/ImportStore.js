@@ -1,6 +1,6 @@
 import { attemptWrite } from './attemptWrite'
 import { DraftPages } from './imports/DraftPages'
-import { getImageNames, getSavedFields, ImportJobStore } from './imports/ImportJobStore'
+import { getJobImageNames, getSavedFields, ImportJobStore } from './imports/ImportJobStore'
 import { PageReader } from './imports/PageReader'
 import { PhotoQueue } from './imports/PhotoQueue'
 import { WebImport } from './imports/WebImport'
@@ -16,7 +16,7 @@ export class ImportStore {
     const jobs = new ImportJobStore({ database, services, images })
     const pageReader = new PageReader({ images, services })
     this.#dependencies = { services, images, recipes, jobs }
-    this.photos = new PhotoQueue({ jobs, pageReader })
+    this.photos = new PhotoQueue({ images, jobs, pageReader })
     this.pages = new DraftPages({ images, jobs, pageReader })
     recipes.addChangeListener(({ type, recipeId }) => type === 'saved' && this.#completeManualEntry(recipeId))
   }
@@ -42,7 +42,7 @@ export class ImportStore {
   async load() {
     const { jobs } = this.#dependencies
     await jobs.load()
-    await jobs.remove(jobs.all.filter(isObsoleteAtLaunch)).catch(() => {})
+    await jobs.remove(isObsoleteAtLaunch).catch(() => {})
     await this.photos.resume()
     this.#queueInterruptedPick()
   }
@@ -60,19 +60,18 @@ export class ImportStore {
   }
 
   discardJob(jobId) {
-    const { jobs } = this.#dependencies
-    return jobs.remove(jobs.all.filter(job => job.id === jobId))
+    return this.#dependencies.jobs.remove(job => job.id === jobId)
   }
 
   /** Stores `recipe` and marks the job as saved in one transaction. Returns the recipe's id. */
   async saveRecipe(jobId, recipe) {
     const { images, jobs, recipes } = this.#dependencies
-    const recipeId = await recipes.save(recipe, (connection, id) =>
-      jobs.writeChanges(connection, jobId, getSavedFields(id)),
-    )
     const job = jobs.getJob(jobId)
-    jobs.cacheChanges(jobId, getSavedFields(recipeId))
-    if (job) await images.deleteUnreferenced(getImageNames(job))
+    const recipeId = await recipes.save(recipe, {
+      writeRelatedRows: (connection, id) => jobs.writeChanges(connection, jobId, getSavedFields(id)),
+      onCommit: id => jobs.cacheChanges(jobId, getSavedFields(id)),
+    })
+    if (job) await images.deleteUnreferenced(getJobImageNames(job))
     return recipeId
   }
 

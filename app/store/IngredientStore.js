@@ -1,8 +1,6 @@
-import { action, computed, makeObservable, observableRef, runInAction } from 'mobx'
+import { action, computed, makeObservable, observableRef } from 'mobx'
 
-import catalogue from '../data/ingredients.json'
-import { deleteUnusedIngredients, replaceIngredient, upsertIngredients } from '../database/ingredientRepository'
-import { seedIngredients } from '../database/seedDatabase'
+import { replaceIngredient, upsertIngredients } from '../database/ingredientRepository'
 import { createIngredientSuggester } from '../domain/createIngredientSuggester'
 import { MAX_TITLE_LENGTH } from '../domain/limits'
 import { createIngredientFinder } from '../domain/search/createIngredientFinder'
@@ -24,12 +22,12 @@ export class IngredientStore {
   byId = new Map()
   #database
   #createId
-  #loadLibrary
+  #changeLibrary
 
-  constructor({ database, services, loadLibrary }) {
+  constructor({ database, services, changeLibrary }) {
     this.#database = database
     this.#createId = services.createId
-    this.#loadLibrary = loadLibrary
+    this.#changeLibrary = changeLibrary
     makeObservable(this, {
       byId: observableRef,
       all: cachedComputed,
@@ -37,7 +35,7 @@ export class IngredientStore {
       suggestIngredients: cachedComputed,
       findByWord: cachedComputed,
       includeVarieties: cachedComputed,
-      cacheIngredients: action,
+      setIngredients: action,
     })
   }
 
@@ -65,12 +63,8 @@ export class IngredientStore {
     return createVarietyFinder(this.all)
   }
 
-  /** A reload removes no ingredient from memory, because the other stores refer to them until they have reloaded too. */
-  async load() {
-    const isStartup = this.byId.size === 0
-    // The clean-up is optional: after a failed write, the next start-up repeats it.
-    if (isStartup) await this.#database.run(deleteUnusedIngredients).catch(() => {})
-    this.cacheIngredients(await this.#database.run(connection => seedIngredients(connection, catalogue)))
+  setIngredients(ingredients) {
+    this.byId = new Map(ingredients.map(ingredient => [ingredient.id, ingredient]))
   }
 
   getById(ingredientId) {
@@ -132,30 +126,32 @@ export class IngredientStore {
   /** Replaces the user-created ingredient `sourceId` with `targetId` everywhere, and makes its names aliases. */
   async merge(sourceId, targetId) {
     this.#assertUserCreated(sourceId)
-    await this.#database.runInTransaction(connection => {
+    await this.#changeLibrary(async connection => {
       const [source, target] = this.getByIds([sourceId, targetId])
+      // An earlier merge in the queue has removed one of the two.
+      if (!target) return
+
       const isVarietyOfSource = this.includeVarieties([sourceId]).includes(targetId)
-      return replaceIngredient(connection, sourceId, {
+      await replaceIngredient(connection, sourceId, {
         ...target,
         aliases: addAliases(target, [source.name, ...source.aliases]),
         parentId: isVarietyOfSource ? source.parentId : target.parentId,
         isUserEdited: true,
       })
     })
-    await this.#loadLibrary()
-    runInAction(() => (this.byId = new Map([...this.byId].filter(([id]) => id !== sourceId))))
   }
 
   /** Makes ingredients that a committed transaction stored visible in memory. */
   cacheIngredients(ingredients) {
-    if (ingredients.length === 0) return
-    this.byId = new Map([...this.byId, ...ingredients.map(ingredient => [ingredient.id, ingredient])])
+    if (ingredients.length > 0) this.setIngredients([...this.byId.values(), ...ingredients])
   }
 
-  /** `getChanges(ingredient)` runs in the database queue, so that it sees the result of every earlier change. */
+  /** `getChanges(ingredient)` runs in the database queue, so that it sees the result of every earlier change or merge. */
   #applyChanges(ingredientId, getChanges) {
     return this.#database.run(async connection => {
       const previousIngredient = this.getById(ingredientId)
+      if (!previousIngredient) return
+
       const ingredient = { ...previousIngredient, ...getChanges(previousIngredient), isUserEdited: true }
       await upsertIngredients(connection, [ingredient])
       this.cacheIngredients([ingredient])
@@ -163,6 +159,7 @@ export class IngredientStore {
   }
 
   #assertUserCreated(ingredientId) {
-    if (!this.getById(ingredientId).isUserCreated) throw new Error(`Ingredient "${ingredientId}" is not user-created`)
+    if (this.getById(ingredientId)?.isUserCreated === false)
+      throw new Error(`Ingredient "${ingredientId}" is not user-created`)
   }
 }

@@ -1,5 +1,6 @@
 import { action, computed, makeObservable, observableRef, runInAction } from 'mobx'
 
+import { getRecipeImageNames } from '../database/imageRepository'
 import { upsertIngredients } from '../database/ingredientRepository'
 import {
   deleteRecipe,
@@ -10,9 +11,8 @@ import {
 } from '../database/recipeRepository'
 import { createRecipeFromDraft } from '../domain/createRecipeFromDraft'
 import { getRecipeCover } from '../domain/recipeCover'
+import { recipeContentSchema } from '../domain/recipeSchema'
 import { getRecipeSeason } from '../domain/seasons'
-
-const getImageNames = recipe => (recipe ? [recipe.imageUri, ...recipe.sourceImageUris] : [])
 
 /** Holds an immutable summary of every recipe, newest first. Ingredient rows and steps load on demand. */
 export class RecipeStore {
@@ -25,7 +25,7 @@ export class RecipeStore {
     makeObservable(this, {
       summaries: observableRef,
       summariesById: computed({ keepAlive: true }),
-      replaceSummary: action,
+      setSummaries: action,
     })
   }
 
@@ -40,12 +40,9 @@ export class RecipeStore {
     this.#listeners.push(listener)
   }
 
-  async load() {
-    const summaries = await this.#dependencies.database.run(selectRecipeSummaries)
-    runInAction(() => {
-      this.summaries = summaries
-      this.#notifyListeners({ type: 'loaded' })
-    })
+  setSummaries(summaries) {
+    this.summaries = summaries
+    this.#notifyListeners({ type: 'loaded' })
   }
 
   getSummary(recipeId) {
@@ -70,31 +67,28 @@ export class RecipeStore {
   }
 
   /**
-   * Stores a valid recipe in one transaction and returns its id. Missing ids are generated, and a row without an
-   * `ingredientId` is linked by its name. `writeRelatedRows(connection, recipeId)` joins the same transaction.
+   * Stores `recipe` in one transaction and returns its id. Missing ids are generated, and a row without a known
+   * `ingredientId` is linked by its name. `writeRelatedRows(connection, recipeId)` joins the transaction, and
+   * `onCommit(recipeId)` updates memory for it. Content that a backup import would refuse is a ZodError.
    */
-  async save(recipe, writeRelatedRows) {
+  async save(recipe, { writeRelatedRows, onCommit } = {}) {
     const { database, images, ingredients } = this.#dependencies
-    const { summary, createdIngredients, previousRecipe } = await database.runInTransaction(async connection => {
-      const resolver = ingredients.createResolver()
-      const storedRecipe = this.#completeRecipe(recipe, resolver)
-      const [previousRecipe] = recipe.id ? await selectRecipes(connection, [recipe.id]) : []
-      const createdIngredients = resolver.getCreatedIngredients()
+    recipeContentSchema.parse(recipe)
 
-      await upsertIngredients(connection, createdIngredients)
-      await upsertRecipes(connection, [storedRecipe])
-      await writeRelatedRows?.(connection, storedRecipe.id)
-
-      const [summary] = await selectRecipeSummaries(connection, storedRecipe.id)
-      return { summary, createdIngredients, previousRecipe }
-    })
-
-    runInAction(() => {
-      ingredients.cacheIngredients(createdIngredients)
-      this.replaceSummary(summary.id, summary)
-    })
-    const currentImageNames = getImageNames(recipe)
-    await images.deleteUnreferenced(getImageNames(previousRecipe).filter(name => !currentImageNames.includes(name)))
+    const { summary, previousRecipe } = await database.runInTransaction(
+      connection => this.#writeRecipe(connection, recipe, writeRelatedRows),
+      action(({ summary, createdIngredients }) => {
+        ingredients.cacheIngredients(createdIngredients)
+        this.#replaceSummary(summary.id, summary)
+        onCommit?.(summary.id)
+      }),
+    )
+    if (previousRecipe) {
+      const currentImageNames = getRecipeImageNames(recipe)
+      await images.deleteUnreferenced(
+        getRecipeImageNames(previousRecipe).filter(name => !currentImageNames.includes(name)),
+      )
+    }
     return summary.id
   }
 
@@ -106,43 +100,71 @@ export class RecipeStore {
   }
 
   /** `updatedAt` stays, so that marking a favourite never makes an older text win a backup merge. */
-  async setFavorite(recipeId, isFavorite) {
-    await this.#dependencies.database.run(connection => updateRecipeFavorite(connection, recipeId, isFavorite))
-    this.replaceSummary(recipeId, { ...this.getSummary(recipeId), isFavorite })
+  setFavorite(recipeId, isFavorite) {
+    return this.#dependencies.database.run(async connection => {
+      await updateRecipeFavorite(connection, recipeId, isFavorite)
+      const summary = this.getSummary(recipeId)
+      if (summary) this.#replaceSummary(recipeId, { ...summary, isFavorite })
+    })
   }
 
   async delete(recipeId) {
     const { database, images } = this.#dependencies
-    const recipe = await this.loadRecipe(recipeId)
-    await database.runInTransaction(connection => deleteRecipe(connection, recipeId))
-    this.replaceSummary(recipeId, null)
-    await images.deleteUnreferenced(getImageNames(recipe))
+    const imageNames = await database.runInTransaction(
+      async connection => {
+        const recipes = await selectRecipes(connection, [recipeId])
+        await deleteRecipe(connection, recipeId)
+        return recipes.flatMap(getRecipeImageNames)
+      },
+      () => this.#replaceSummary(recipeId, null),
+    )
+    await images.deleteUnreferenced(imageNames)
   }
 
   /** Updates memory after a commit: inserts or replaces `summary`, or removes the recipe when it is null. */
-  replaceSummary(recipeId, summary) {
+  #replaceSummary(recipeId, summary) {
     const summaries = [...this.summaries]
     const index = summaries.findIndex(({ id }) => id === recipeId)
     if (index >= 0) summaries.splice(index, 1)
     if (summary) summaries.splice(Math.max(index, 0), 0, summary)
-    this.summaries = summaries
-    this.#notifyListeners({ type: summary ? 'saved' : 'deleted', recipeId })
+    runInAction(() => {
+      this.summaries = summaries
+      this.#notifyListeners({ type: summary ? 'saved' : 'deleted', recipeId })
+    })
   }
 
   #notifyListeners(change) {
     for (const listener of this.#listeners) listener(change)
   }
 
-  #completeRecipe(recipe, resolver) {
-    const { clock, createId } = this.#dependencies.services
-    const timestamp = new Date(clock.getTime()).toISOString()
-    const assignId = entity => ({ ...entity, id: entity.id ?? createId() })
+  async #writeRecipe(connection, recipe, writeRelatedRows) {
+    const resolver = this.#dependencies.ingredients.createResolver()
+    const [previousRecipe] = recipe.id ? await selectRecipes(connection, [recipe.id]) : []
+    const storedRecipe = this.#completeRecipe(recipe, previousRecipe, resolver)
+    const createdIngredients = resolver.getCreatedIngredients()
+
+    await upsertIngredients(connection, createdIngredients)
+    await upsertRecipes(connection, [storedRecipe])
+    await writeRelatedRows?.(connection, storedRecipe.id)
+
+    const [summary] = await selectRecipeSummaries(connection, storedRecipe.id)
+    return { summary, createdIngredients, previousRecipe }
+  }
+
+  /** While an editor was open, its category can have been deleted and an ingredient merged into another. */
+  #completeRecipe(recipe, previousRecipe, resolver) {
+    const { categories, ingredients, services } = this.#dependencies
+    const assignId = entity => ({ ...entity, id: entity.id ?? services.createId() })
     const linkIngredient = row => ({
       ...row,
-      ingredientId: row.ingredientId ?? resolver.resolveIngredient(row).id,
+      ingredientId: (ingredients.getById(row.ingredientId) ?? resolver.resolveIngredient(row)).id,
     })
+    // An edit must win a backup merge against the version it replaces, also when that one is ahead of the clock.
+    const earliestTime = previousRecipe ? Date.parse(previousRecipe.updatedAt) + 1 : 0
+    const timestamp = new Date(Math.max(services.clock.getTime(), earliestTime)).toISOString()
     return {
       ...assignId(recipe),
+      categoryId: (categories.getById(recipe.categoryId) ?? categories.getDefault()).id,
       createdAt: recipe.createdAt ?? timestamp,
       updatedAt: timestamp,
       ingredients: recipe.ingredients.map(assignId).map(linkIngredient),

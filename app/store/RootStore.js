@@ -1,8 +1,14 @@
+import { runInAction } from 'mobx'
+
+import catalogue from '../data/ingredients.json'
 import { Database } from '../database/Database'
+import { seedDatabase } from '../database/seedDatabase'
+import { selectLibrary } from '../database/selectLibrary'
 import { BackupStore } from './BackupStore'
 import { CalendarStore } from './CalendarStore'
 import { CategoryStore } from './CategoryStore'
 import { CookingStore } from './CookingStore'
+import { detachInterruptedEditor } from './editor/detachInterruptedEditor'
 import { HomeStore } from './HomeStore'
 import { ImageStore } from './ImageStore'
 import { ImportStore } from './ImportStore'
@@ -36,25 +42,44 @@ export class RootStore {
     this.backup = new BackupStore(this)
 
     try {
-      await this.loadLibrary()
-      for (const store of [this.images, this.search, this.cooking, this.timers, this.backup, this.imports]) {
-        await store.load()
-      }
+      await this.#load()
     } catch (error) {
       await this.close()
       throw error
     }
   }
 
-  /** Reads the library into memory, at start-up and after a bulk change such as a backup import. */
-  loadLibrary = async () => {
-    for (const store of [this.settings, this.categories, this.ingredients, this.recipes, this.shopping]) {
-      await store.load()
-    }
+  /** Runs `operation(connection)`, which can change any table, in a transaction, and brings memory up to date. */
+  changeLibrary = async operation => {
+    // The library is read before the commit, so that a failed read cannot leave memory behind the database.
+    await this.database.runInTransaction(async connection => {
+      await operation(connection)
+      return selectLibrary(connection)
+    }, this.#setLibrary)
+    await this.shopping.checklist.mergeAndRefresh()
   }
 
   async close() {
-    for (const store of [this.shopping, this.imports, this.timers, this.backup]) store.dispose()
+    for (const store of [this.images, this.shopping, this.imports, this.timers, this.backup]) store.dispose()
     await this.database.close()
   }
+
+  async #load() {
+    const { createId } = this.services
+    await this.database.run(connection => seedDatabase(connection, { catalogue, createId }))
+    this.#setLibrary(await this.database.run(selectLibrary))
+    await this.shopping.checklist.mergeAndRefresh()
+    await detachInterruptedEditor(this)
+    for (const store of [this.images, this.search, this.cooking, this.timers, this.imports]) await store.load()
+  }
+
+  /** One action, so that no screen sees a recipe without its category or ingredients. */
+  #setLibrary = library =>
+    runInAction(() => {
+      this.settings.assignValues(library.settings)
+      this.categories.setCategories(library.categories)
+      this.ingredients.setIngredients(library.ingredients)
+      this.recipes.setSummaries(library.summaries)
+      this.shopping.setItems(library.shoppingItems)
+    })
 }

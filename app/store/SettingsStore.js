@@ -1,6 +1,6 @@
-import { makeObservable, observableShallow, runInAction } from 'mobx'
+import { action, makeObservable, observableShallow } from 'mobx'
 
-import { selectSettings, upsertSettings } from '../database/settingRepository'
+import { upsertSettings } from '../database/settingRepository'
 import { getHemisphere } from '../domain/hemisphere'
 import { SHOPPING_CATEGORIES } from '../domain/shoppingCategories'
 
@@ -16,20 +16,18 @@ export class SettingsStore {
       shoppingCategoryOrder: SHOPPING_CATEGORIES,
       interruptedEditor: null,
     }
-    makeObservable(this, { values: observableShallow })
-  }
-
-  async load() {
-    this.#assignValues(await this.#database.run(selectSettings))
+    makeObservable(this, { values: observableShallow, assignValues: action })
   }
 
   /** Stores `changes`, an object of JSON values by setting name. */
-  async update(changes) {
-    await this.#database.run(connection => upsertSettings(connection, changes))
-    this.#assignValues(changes)
+  update(changes) {
+    return this.#database.run(async connection => {
+      await upsertSettings(connection, changes)
+      this.assignValues(changes)
+    })
   }
 
-  #assignValues(values) {
-    runInAction(() => Object.assign(this.values, values))
+  assignValues(values) {
+    Object.assign(this.values, values)
   }
 }

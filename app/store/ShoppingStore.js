@@ -3,6 +3,7 @@ import { inflectItemName } from '../domain/shopping/itemNames'
 import { collectSourceRecipeIds, getProductKey } from '../domain/shopping/mergeItems'
 import { Checklist } from './shopping/Checklist'
 import { getRecipeRowFields } from './shopping/itemFields'
+import { linkTypedItems } from './shopping/linkTypedItems'
 import { ShoppingItems } from './shopping/ShoppingItems'
 
 /** The commands that change the shopping list. `checklist` holds its rows and checks them off. */
@@ -29,9 +30,9 @@ export class ShoppingStore {
     return this.checklist.uncheckedCount
   }
 
-  async load() {
-    await this.#dependencies.items.load()
-    await this.checklist.mergeAndRefresh()
+  setItems(items) {
+    this.#dependencies.items.setItems(items)
+    this.checklist.refresh()
   }
 
   dispose() {
@@ -73,16 +74,21 @@ export class ShoppingStore {
     const { ingredients } = this.#dependencies
     if (row.ingredientId) return ingredients.update(row.ingredientId, { shoppingCategory })
 
-    const resolver = ingredients.createResolver()
-    const { id } = resolver.resolveIngredient({ name: row.name })
-    const createdIngredients = resolver.getCreatedIngredients().map(created => ({ ...created, shoppingCategory }))
-    const changes = { shoppingCategory, ingredientId: createdIngredients.length > 0 ? id : null }
+    let createdIngredients
+    await this.#dependencies.items.change(
+      async (items, connection) => {
+        const resolver = ingredients.createResolver()
+        const { id } = resolver.resolveIngredient({ name: row.name })
+        // Start-up deletes an unused ingredient unless it is edited.
+        const edits = { shoppingCategory, isUserEdited: true }
+        createdIngredients = resolver.getCreatedIngredients().map(created => ({ ...created, ...edits }))
+        await upsertIngredients(connection, createdIngredients)
 
-    await this.#dependencies.items.change(async (items, connection) => {
-      await upsertIngredients(connection, createdIngredients)
-      return items.map(item => (getProductKey(item) === row.productKey ? { ...item, ...changes } : item))
-    })
-    ingredients.cacheIngredients(createdIngredients)
+        const changes = { shoppingCategory, ingredientId: createdIngredients.length > 0 ? id : null }
+        return items.map(item => (getProductKey(item) === row.productKey ? { ...item, ...changes } : item))
+      },
+      () => ingredients.cacheIngredients(createdIngredients),
+    )
     this.checklist.refresh()
   }
 
@@ -122,7 +128,8 @@ export class ShoppingStore {
   }
 
   async #change(getItems) {
-    await this.#dependencies.items.change(getItems)
+    const { catalogue, items } = this.#dependencies
+    await items.change(storedItems => linkTypedItems(getItems(storedItems), catalogue))
     this.checklist.refresh()
   }
 

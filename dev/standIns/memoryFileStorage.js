@@ -1,12 +1,4 @@
-function concatenateChunks(chunks) {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0))
-  let offset = 0
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset)
-    offset += chunk.length
-  }
-  return bytes
-}
+import { concatenateBytes } from '../../app/domain/concatenateBytes'
 
 /**
  * Implements the fileStorage service in memory. `createUri(path, bytes)` returns the URI of a new file.
@@ -86,7 +78,7 @@ export function createMemoryFileStorage({
           chunks.push(Uint8Array.from(bytes))
         },
         close() {
-          const uri = fileStorage.addTemporaryFile(fileName, concatenateChunks(chunks))
+          const uri = fileStorage.addTemporaryFile(fileName, concatenateBytes(chunks))
           clearableUris.add(uri)
           return uri
         },

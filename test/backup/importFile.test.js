@@ -107,8 +107,25 @@ test('refuses a file over 2 GB without reading it', async () => {
   expect(file.readBytes).not.toHaveBeenCalled()
 })
 
-test('names the recipe that is invalid', async () => {
-  const state = await importContents(await openTestStore(), setLastRecipe({ servings: 0 })())
+test.each([
+  ['invalid', { servings: 0 }],
+  ['in an unknown category', { categoryId: 'unknown' }],
+  ['without its photo', { imageUri: 'unknown.jpg' }],
+])('names the recipe that is %s', async (description, fields) => {
+  const state = await importContents(await openTestStore(), setLastRecipe(fields)())
 
   expect(state.recipeTitle).toBe('Rowanberry jam')
+})
+
+test.each([
+  ['settings', document => (document.settings.unitSystem = 'cubits')],
+  ['categories', ({ categories }) => categories.push(categories[0])],
+  ['ingredients', ({ ingredients }) => (ingredients[0].parentId = 'unknown')],
+  ['shoppingItems', ({ shoppingItems }) => (shoppingItems[0].ingredientId = 'unknown')],
+  ['images', document => delete document.images],
+  ['recipes', ({ recipes }) => recipes.push(null)],
+])('names %s as the damaged section', async (sectionName, change) => {
+  const state = await importContents(await openTestStore(), changeDocument(change))
+
+  expect(state).toMatchObject({ errorCode: 'damaged', sectionName })
 })

@@ -40,6 +40,24 @@ test('reads any JSON object as JSON.parse does, at any indentation and chunk len
   await fc.assert(property, { numRuns: 300 })
 })
 
+test('accepts a text with one changed character only as JSON.parse does', async () => {
+  const characters = fc.constantFrom('', '1', ...'"\\{}[],: ')
+  const property = fc.asyncProperty(objects, fc.nat(), characters, async (object, position, character) => {
+    const textCharacters = [...JSON.stringify(object)]
+    textCharacters[position % textCharacters.length] = character
+    const text = textCharacters.join('')
+
+    const [actual, expected] = await Promise.allSettled([
+      readThroughIndex(createFile(text)),
+      Promise.resolve(text).then(JSON.parse),
+    ])
+
+    expect(actual.value).toEqual(expected.value)
+  })
+
+  await fc.assert(property, { numRuns: 1000 })
+})
+
 test('reports every proper prefix of an object as truncated', async () => {
   const text = '{"a": [1, {"b": "x\\"]"}], "c": {"d": null}, "e": 12}'
 
@@ -48,7 +66,7 @@ test('reports every proper prefix of an object as truncated', async () => {
   }
 })
 
-test.each(['{"a": [1,]}', '{"a": 1,}', '{"a": 1 "b": 2}', '{"a": [1}', '{a: 1}', '{"a": 1} {"a": 2}'])(
+test.each(['{"a": [1,]}', '{"a": 1,}', '{"a": 1 "b": 2}', '{"a": [1}', '{a: 1}', '{1: 1}', '{"a": 1} {"a": 2}'])(
   'reports %s as damaged',
   async text => {
     await expect(readThroughIndex(createFile(text))).rejects.toMatchObject({ code: 'damaged' })

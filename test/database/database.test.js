@@ -59,3 +59,16 @@ test('leaves a database from a newer version byte for byte unchanged', async () 
 
   expect(expectedBytes.equals(services.database.export())).toBe(true)
 })
+
+test('calls onCommit before the next queued operation', async () => {
+  const { database } = await openDatabase()
+  const events = []
+
+  database.runInTransaction(
+    () => 'commit',
+    result => events.push(result),
+  )
+  await database.run(() => events.push('next operation'))
+
+  expect(events).toEqual(['commit', 'next operation'])
+})

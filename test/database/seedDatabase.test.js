@@ -1,5 +1,5 @@
 import { Database } from '../../app/database/Database'
-import { upsertIngredients } from '../../app/database/ingredientRepository'
+import { selectIngredients, upsertIngredients } from '../../app/database/ingredientRepository'
 import { seedIngredients } from '../../app/database/seedDatabase'
 import { createTestServices } from '../support/createTestServices'
 import { openTestStore } from '../support/openTestStore'
@@ -18,7 +18,8 @@ const createEntry = (name, fields) => ({
 async function updateCatalogue(ingredients, catalogue) {
   const database = await Database.open((await createTestServices()).openDatabase)
   await database.run(connection => upsertIngredients(connection, ingredients))
-  return database.run(connection => seedIngredients(connection, catalogue))
+  await database.run(connection => seedIngredients(connection, catalogue))
+  return database.run(selectIngredients)
 }
 
 test('seeds the default categories and no recipe on first launch', async () => {
@@ -59,4 +60,14 @@ test("attaches new varieties to the user's ingredient of the same name", async (
   const ingredients = await updateCatalogue([userYuzu], catalogue)
 
   expect(ingredients).toMatchObject([{ id: 'user-yuzu' }, { id: 'green yuzu', parentId: 'user-yuzu' }])
+})
+
+test('opens the library with the previous catalogue when a full disk refuses the update', async () => {
+  const { database, services } = await openTestStore()
+  await database.run(connection => connection.execute("UPDATE ingredient SET displayName = 'Old' WHERE id = 'leek'"))
+  services.database.failWhen(sql => sql.includes('INSERT'))
+
+  const { ingredients } = await openTestStore(services)
+
+  expect(ingredients.getById('leek').displayName).toBe('Old')
 })

@@ -46,7 +46,7 @@ test('leaves the library unchanged when any statement of a save fails', async ()
 
     expect(error).toBeInstanceOf(StorageError)
     expect(store.recipes.summaries).toMatchObject([{ title: expectedRecipe.title }])
-    await store.loadLibrary()
+    await store.changeLibrary(() => {})
     expect(await store.recipes.loadRecipe(recipeId)).toEqual(expectedRecipe)
     expect(findUserIngredients(store)).toEqual([])
   }
@@ -85,4 +85,43 @@ test('deletes only the unreferenced images at the next launch', async () => {
   await openTestStore(store.services)
 
   expect((await store.services.fileStorage.listNames()).sort()).toEqual([imageUri, `thumbnail-${imageUri}`].sort())
+})
+
+test('refuses content that a backup import would refuse', async () => {
+  const store = await openTestStore()
+
+  await expect(saveTestRecipe(store, { servings: 0 })).rejects.toThrow('Servings must be')
+
+  expect(store.recipes.summaries).toEqual([])
+})
+
+test.each([
+  ['a NUL', '\0Flan', '\ufffdFlan'],
+  ['half a surrogate pair', '🍋 Flan \ud83c', '🍋 Flan \ufffd'],
+])('stores %s as one replacement character', async (description, title, expectedTitle) => {
+  const store = await openTestStore()
+
+  const recipeId = await saveTestRecipe(store, { title })
+
+  expect((await store.recipes.loadRecipe(recipeId)).title).toBe(expectedTitle)
+})
+
+test('lists no recipe after marking a deleted one as a favourite', async () => {
+  const store = await openTestStore()
+  const recipeId = await saveTestRecipe(store, {})
+  await store.recipes.delete(recipeId)
+
+  await store.recipes.setFavorite(recipeId, true)
+
+  expect(store.recipes.summaries).toEqual([])
+})
+
+test('dates an edit after the previous version when the clock has moved back', async () => {
+  const store = await openTestStore()
+  const recipe = await store.recipes.loadRecipe(await saveTestRecipe(store, {}))
+  store.services.clock.getTime = () => 0
+
+  await store.recipes.save(recipe)
+
+  expect(Date.parse(store.recipes.getSummary(recipe.id).updatedAt)).toBeGreaterThan(Date.parse(recipe.updatedAt))
 })

@@ -1,6 +1,6 @@
 import { findCategoryByName, findDefaultCategory, MAX_CATEGORY_NAME_LENGTH } from '../../domain/categoryNames'
 import { toSingular } from '../../domain/inflection'
-import { shortenText } from './shortenText'
+import { shortenText } from '../shortenText'
 
 const findSimilarCategory = (categories, name) =>
   findCategoryByName(categories, name) ?? findCategoryByName(categories, toSingular(name.toLowerCase()))

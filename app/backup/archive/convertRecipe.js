@@ -6,7 +6,7 @@ import { parseDuration } from '../../parsing/facts/duration'
 import { parseNutrition } from '../../parsing/facts/nutrition'
 import { parseServings } from '../../parsing/facts/servings'
 import { readIngredientRows, readSteps } from './readRecipeLists'
-import { shortenText } from './shortenText'
+import { shortenText } from '../shortenText'
 
 const UNTITLED_RECIPE_TITLE = 'Untitled recipe'
 const TIME_LABELS = { prepMin: 'Prep time', cookMin: 'Cook time', totalMin: 'Total time' }

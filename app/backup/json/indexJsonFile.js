@@ -36,6 +36,7 @@ export async function indexJsonFile(file, tracker) {
     const members = new Map()
     await scanEntries('}', async () => {
       const key = readJsonValue(file, scanner.skipValue())
+      if (typeof key !== 'string') throw new BackupError('damaged', `The key ${key} is not a string`)
       scanner.expect(':')
       members.set(key, await scanValue())
     })

@@ -1,5 +1,5 @@
+import { getRecipeImageNames } from '../../database/imageRepository'
 import { selectSettings, upsertSettings } from '../../database/settingRepository'
-import { getImageNames } from '../backupFormat'
 import { mergeCategories } from './mergeCategories'
 import { mergeIngredients } from './mergeIngredients'
 import { mergeShoppingItems } from './mergeShoppingItems'
@@ -10,8 +10,8 @@ function shouldReplace(storedHeader, recipe, backup, images) {
   const ageDifferenceMs = Date.parse(recipe.updatedAt) - Date.parse(storedHeader.updatedAt)
   if (ageDifferenceMs !== 0) return ageDifferenceMs > 0
 
-  const hasMissingImage = getImageNames(storedHeader).some(name => !images.hasImage(name))
-  return hasMissingImage && getImageNames(recipe).every(name => backup.readImage(name, recipe.title))
+  const hasMissingImage = getRecipeImageNames(storedHeader).some(name => !images.hasImage(name))
+  return hasMissingImage && getRecipeImageNames(recipe).every(name => backup.readImage(name, recipe.title))
 }
 
 /** Stores the images of `recipe` under new names. Where the backup lacks a file, the stored recipe keeps its own. */
@@ -48,13 +48,13 @@ async function mergeRecipes(backup, context, { categoryIds, ingredientIds }) {
     await batch.add({
       ...recipe,
       ...(await storeImages(recipe, storedHeader, backup, context)),
-      categoryId: categoryIds.resolve(recipe.categoryId),
-      ingredients: recipe.ingredients.map(row => ({ ...row, ingredientId: ingredientIds.resolve(row.ingredientId) })),
+      categoryId: categoryIds.get(recipe.categoryId),
+      ingredients: recipe.ingredients.map(row => ({ ...row, ingredientId: ingredientIds.get(row.ingredientId) })),
       // Marking a favourite leaves `updatedAt` as it is, so the older version can hold the later choice.
       isFavorite: recipe.isFavorite || Boolean(storedHeader?.isFavorite),
     })
     recipeIds.add(recipe.id)
-    if (storedHeader) getImageNames(storedHeader).forEach(trackImage)
+    if (storedHeader) getRecipeImageNames(storedHeader).forEach(trackImage)
     summary[storedHeader ? 'updatedCount' : 'addedCount']++
   }
   await batch.flush()

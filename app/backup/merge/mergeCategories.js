@@ -2,14 +2,14 @@ import { DEFAULT_CATEGORY_NAMES } from '../../data/defaultCategories'
 import { deleteCategories, selectCategories } from '../../database/categoryRepository'
 import { findCategoryByName } from '../../domain/categoryNames'
 import { CategoryList } from './CategoryList'
-import { IdMap } from './IdMap'
 
 const hasDefaultNames = categories =>
   categories.map(({ name }) => name).join('\n') === DEFAULT_CATEGORY_NAMES.join('\n')
 
 /**
- * Adds the backup's missing categories and returns `{ ids, addedCount }`. In a new installation they replace the
- * defaults, so that a default which the user renamed, moved or deleted does not come back.
+ * Adds the backup's missing categories and returns `{ ids, addedCount }`, where `ids` maps the backup's to the stored
+ * ones. In a new installation they replace the defaults, so that a default which the user renamed, moved or deleted
+ * does not come back.
  */
 export async function mergeCategories(connection, backupCategories, { hasRecipes }) {
   const storedCategories = await selectCategories(connection)
@@ -18,7 +18,7 @@ export async function mergeCategories(connection, backupCategories, { hasRecipes
   await deleteCategories(connection, replacedIds)
 
   const categoryList = new CategoryList(connection, shouldReplace ? [] : storedCategories)
-  const ids = new IdMap()
+  const ids = new Map()
   let addedCount = 0
   for (const backupCategory of [...backupCategories].sort((first, second) => first.position - second.position)) {
     const category = await categoryList.findOrAdd(backupCategory)

@@ -1,5 +1,4 @@
 import { selectIngredients, upsertIngredients } from '../../database/ingredientRepository'
-import { IdMap } from './IdMap'
 
 /** Returns `backupIngredient => storedIngredient | undefined`, which matches by id and otherwise by name. */
 function createMatcher(storedIngredients, backupIngredients) {
@@ -25,16 +24,16 @@ function applyEdits(storedIngredient, backupIngredient) {
 
 /**
  * Adds the backup's missing ingredients, applies its edits to those that the user has not edited here, and returns
- * `{ ids, editCount }`.
+ * `{ ids, editCount }`, where `ids` maps the backup's to the stored ones.
  */
 export async function mergeIngredients(connection, backupIngredients) {
   const findStored = createMatcher(await selectIngredients(connection), backupIngredients)
-  const ids = new IdMap()
+  const ids = new Map()
   for (const ingredient of backupIngredients) ids.set(ingredient.id, findStored(ingredient)?.id ?? ingredient.id)
 
   const changedIngredients = backupIngredients.flatMap(backupIngredient => {
     const storedIngredient = findStored(backupIngredient)
-    const ingredient = { ...backupIngredient, parentId: ids.resolve(backupIngredient.parentId) }
+    const ingredient = { ...backupIngredient, parentId: ids.get(backupIngredient.parentId) ?? null }
     if (!storedIngredient) return ingredient
     return ingredient.isUserEdited && !storedIngredient.isUserEdited ? applyEdits(storedIngredient, ingredient) : []
   })

@@ -14,7 +14,7 @@ export async function mergeShoppingItems(connection, backupItems, { ingredientId
   const addedItems = backupItems
     .map(item => ({
       ...item,
-      ingredientId: ingredientIds.resolve(item.ingredientId),
+      ingredientId: ingredientIds.get(item.ingredientId) ?? null,
       sourceRecipeIds: item.sourceRecipeIds.filter(recipeId => recipeIds.has(recipeId)),
       position: positionOffset + item.position,
     }))

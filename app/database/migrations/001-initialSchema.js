@@ -33,6 +33,7 @@ CREATE TABLE recipe (
   source TEXT NOT NULL,
   sourceUrl TEXT,
   sourceImageUris TEXT NOT NULL,
+  ingredientIds TEXT NOT NULL,
   kcal REAL,
   proteinG REAL,
   carbsG REAL,

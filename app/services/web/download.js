@@ -1,3 +1,4 @@
+import { concatenateBytes } from '../../domain/concatenateBytes'
 import { MAX_DOWNLOAD_BYTES } from '../../domain/limits'
 import { resolveLink } from '../../domain/links'
 import { DownloadError } from './DownloadError'
@@ -31,14 +32,7 @@ async function readBody(body) {
     checkByteCount(byteCount)
     chunks.push(result.value)
   }
-
-  const bytes = new Uint8Array(byteCount)
-  let offset = 0
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset)
-    offset += chunk.length
-  }
-  return bytes
+  return concatenateBytes(chunks)
 }
 
 async function sendRequest(url, { fetch, signal, accept, checkContentType }) {

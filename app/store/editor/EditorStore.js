@@ -22,14 +22,15 @@ export class EditorStore {
   #baseRecipe
   #initialContent
   #hasUnstoredDraft
-  #addedImageNames
+  #imageNames
+  #isClosed = false
 
   constructor(store, { recipe, importJobId, draft, formState, ...fields }) {
     this.#store = store
     this.#importJobId = importJobId
     const parsedDraft = this.job?.draft ?? draft
     this.#baseRecipe = recipe ?? this.#createRecipe(parsedDraft ?? createDraft({}), fields)
-    this.#addedImageNames = [...(fields.sourceImageUris ?? [])]
+    this.#imageNames = [formState?.fields.imageUri, this.#baseRecipe.imageUri, ...(fields.sourceImageUris ?? [])]
 
     this.isEdit = Boolean(recipe)
     this.isReview = Boolean(parsedDraft) && this.#baseRecipe.source !== 'manual'
@@ -47,8 +48,10 @@ export class EditorStore {
     })
   }
 
+  /** The job under review. It is undefined once it is discarded, or saved by this or another editor. */
   get job() {
-    return this.#importJobId ? this.#store.imports.getJob(this.#importJobId) : undefined
+    const job = this.#store.imports.getJob(this.#importJobId)
+    return job?.state === 'saved' ? undefined : job
   }
 
   get hasUnsavedChanges() {
@@ -67,8 +70,9 @@ export class EditorStore {
     runInAction(() => (this.isStoringPhoto = true))
     try {
       const imageName = await this.#store.images.storePhoto(uri)
-      this.#addedImageNames.push(imageName)
+      this.#imageNames.push(imageName)
       this.form.setField('imageUri', imageName)
+      if (this.#isClosed) this.close()
     } finally {
       runInAction(() => (this.isStoringPhoto = false))
     }
@@ -81,23 +85,44 @@ export class EditorStore {
     runInAction(() => (this.status = 'saving'))
     await when(() => !this.isStoringPhoto)
 
-    const { imports, recipes, services } = this.#store
-    const { job } = this
-    const recipe = {
-      ...this.#baseRecipe,
-      ...(job && getJobSource(job)),
-      ...content,
-      imageUri: this.form.fields.imageUri,
+    let isSaved = false
+    try {
+      isSaved = await attemptWrite(this.#store.services, async () => {
+        this.savedRecipeId = await this.#storeRecipe(content)
+      })
+    } finally {
+      runInAction(() => (this.status = isSaved ? 'saved' : 'failed'))
     }
-    const isSaved = await attemptWrite(services, async () => {
-      this.savedRecipeId = await (job ? imports.saveRecipe(job.id, recipe) : recipes.save(recipe))
-    })
-    runInAction(() => (this.status = isSaved ? 'saved' : 'failed'))
   }
 
-  /** Deletes the images that were added in this editor and not saved. */
+  /** Deletes the images that this editor showed and that nothing refers to any more. */
   close() {
-    this.#store.images.deleteUnreferenced(this.#addedImageNames)
+    this.#isClosed = true
+    this.#store.images.deleteUnreferenced(this.#imageNames)
+  }
+
+  /** Applies `content` to the recipe as it is stored now, since another screen can have changed or deleted it. */
+  async #storeRecipe(content) {
+    const { images, imports, recipes } = this.#store
+    const storedRecipe = this.isEdit ? await recipes.loadRecipe(this.#baseRecipe.id) : null
+    const { job } = this
+    const baseRecipe = { ...this.#baseRecipe, ...(job && getJobSource(job)) }
+    const recipe = {
+      ...baseRecipe,
+      sourceImageUris: baseRecipe.sourceImageUris.filter(name => images.hasImage(name)),
+      ...storedRecipe,
+      ...content,
+      imageUri: this.#chooseImageName(storedRecipe),
+    }
+    return job ? imports.saveRecipe(job.id, recipe) : recipes.save(recipe)
+  }
+
+  /** The stored photo stays unless this editor removed it, or replaced it with a file that still exists. */
+  #chooseImageName(storedRecipe) {
+    const { editedFieldNames, fields } = this.form
+    const isChosen = !storedRecipe || editedFieldNames.has('imageUri')
+    const isUsable = fields.imageUri === null || this.#store.images.hasImage(fields.imageUri)
+    return isChosen && isUsable ? fields.imageUri : (storedRecipe?.imageUri ?? null)
   }
 
   #createRecipe(draft, fields) {

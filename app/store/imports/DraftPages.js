@@ -20,7 +20,7 @@ export class DraftPages {
   async addPage(job, temporaryUri) {
     if (!canAddPage(job)) return { errorCode: 'page-limit' }
     return this.#replacePages(job, async newUris => {
-      const pageUri = await this.#dependencies.pageReader.storePage(temporaryUri)
+      const pageUri = await this.#dependencies.images.storePage(temporaryUri)
       newUris.push(pageUri)
       return [...getReadings(job), await this.#readPage(pageUri, newUris)]
     })

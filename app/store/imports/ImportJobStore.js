@@ -18,7 +18,7 @@ const JOB_DEFAULTS = {
   recipeId: null,
 }
 
-export const getImageNames = job => [job.imageUri, ...job.pageUris]
+export const getJobImageNames = job => [job.imageUri, ...job.pageUris]
 
 /** The changes that mark a job as saved. It releases its images, so that they are deleted with the recipe. */
 export const getSavedFields = recipeId => ({
@@ -54,7 +54,7 @@ export class ImportJobStore {
   /** Stores a new job and returns its id. Once every earlier job is saved, it starts a new batch and clears them. */
   async add(fields) {
     const { database, images, services } = this.#dependencies
-    if (this.all.every(job => job.state === 'saved')) await this.remove(this.all).catch(() => {})
+    if (this.all.every(job => job.state === 'saved')) await this.remove(job => job.state === 'saved').catch(() => {})
 
     const job = { ...JOB_DEFAULTS, ...fields, id: services.createId() }
     try {
@@ -64,7 +64,7 @@ export class ImportJobStore {
         this.cacheJobs([...this.all, job])
       })
     } finally {
-      await images.deleteUnreferenced(getImageNames(job))
+      await images.deleteUnreferenced(getJobImageNames(job))
     }
     return job.id
   }
@@ -72,7 +72,7 @@ export class ImportJobStore {
   /** Stores `changes`, unless the job was removed or saved in the meantime. */
   async update(jobId, changes) {
     const { database, images } = this.#dependencies
-    const imageNames = [this.getJob(jobId), changes].flatMap(fields => getImageNames({ ...JOB_DEFAULTS, ...fields }))
+    const imageNames = [this.getJob(jobId), changes].flatMap(fields => getJobImageNames({ ...JOB_DEFAULTS, ...fields }))
     try {
       await database.run(async connection => {
         if (await this.writeChanges(connection, jobId, changes)) this.cacheChanges(jobId, changes)
@@ -82,14 +82,19 @@ export class ImportJobStore {
     }
   }
 
-  async remove(jobs) {
+  /** Removes the jobs that pass `predicate` once every earlier change is stored. */
+  async remove(predicate) {
     const { database, images } = this.#dependencies
-    const jobIds = jobs.map(job => job.id)
-    await database.run(async connection => {
-      await deleteImportJobs(connection, jobIds)
-      this.cacheJobs(this.all.filter(job => !jobIds.includes(job.id)))
+    const removedJobs = await database.run(async connection => {
+      const jobs = this.all.filter(predicate)
+      await deleteImportJobs(
+        connection,
+        jobs.map(job => job.id),
+      )
+      this.cacheJobs(this.all.filter(job => !predicate(job)))
+      return jobs
     })
-    await images.deleteUnreferenced(jobs.flatMap(getImageNames))
+    await images.deleteUnreferenced(removedJobs.flatMap(getJobImageNames))
   }
 
   /** The database half of `update`, for a caller's transaction. Returns whether the job was written. */

@@ -2,7 +2,7 @@ import { getRotationCandidates, scorePageLegibility } from '../../parsing/photo/
 
 const isUpright = page => getRotationCandidates(page).length === 0
 
-/** Stores photographed pages and recognizes their text, one image at a time. */
+/** Recognizes the text of stored pages, one image at a time. */
 export class PageReader {
   #images
   #services
@@ -11,15 +11,6 @@ export class PageReader {
   constructor({ images, services }) {
     this.#images = images
     this.#services = services
-  }
-
-  /** Moves a picked or shared image into storage and returns its name. Rejects when it is not an image. */
-  async storePage(temporaryUri) {
-    try {
-      return await this.#images.storePage(temporaryUri)
-    } finally {
-      await this.#services.fileStorage.deleteTemporaryFile(temporaryUri).catch(() => {})
-    }
   }
 
   /** Returns `{ pageUri, page }`. `pageUri` names a new, upright copy when the stored image is not upright. */
@@ -34,7 +25,7 @@ export class PageReader {
     const rotatedUris = []
     try {
       for (const rotationDegrees of getRotationCandidates(bestReading.page)) {
-        const rotatedUri = await this.#images.storePage(this.#images.getUri(pageUri), rotationDegrees)
+        const rotatedUri = await this.#images.storeRotatedPage(pageUri, rotationDegrees)
         rotatedUris.push(rotatedUri)
         const reading = await this.#recognize(rotatedUri)
         if (scorePageLegibility(reading.page) > scorePageLegibility(bestReading.page)) bestReading = reading

@@ -8,12 +8,14 @@ import { getPhotoErrorCode, hasText } from './photoErrors'
 export class PhotoQueue {
   /** The number of picked photos that are still being stored, and have no job yet. */
   incomingCount = 0
+  #images
   #jobs
   #pageReader
   #isRunning = false
   #isDisposed = false
 
-  constructor({ jobs, pageReader }) {
+  constructor({ images, jobs, pageReader }) {
+    this.#images = images
     this.#jobs = jobs
     this.#pageReader = pageReader
     makeObservable(this, { incomingCount: observableRef, changeIncomingCount: action })
@@ -68,7 +70,7 @@ export class PhotoQueue {
 
   async #storePage(temporaryUri) {
     try {
-      return await this.#pageReader.storePage(temporaryUri)
+      return await this.#images.storePage(temporaryUri)
     } catch (error) {
       if (error instanceof StorageError) throw error
       return null

@@ -118,8 +118,7 @@ export class WebImport {
 
   /** It never rejects: the next launch removes what remains. */
   async #removeJob({ jobId }) {
-    const { jobs } = this.#dependencies
-    await jobs.remove(jobs.all.filter(job => job.id === jobId)).catch(() => {})
+    await this.#dependencies.jobs.remove(job => job.id === jobId).catch(() => {})
   }
 
   #findReadyDraft(url) {

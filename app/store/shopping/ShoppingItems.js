@@ -1,9 +1,4 @@
-import {
-  deleteShoppingItems,
-  selectShoppingItems,
-  updateShoppingItemsChecked,
-  upsertShoppingItems,
-} from '../../database/shoppingRepository'
+import { deleteShoppingItems, updateShoppingItemsChecked, upsertShoppingItems } from '../../database/shoppingRepository'
 import { mergeItems } from '../../domain/shopping/mergeItems'
 
 function findChanges(previousItems, items) {
@@ -26,22 +21,27 @@ export class ShoppingItems {
     this.#catalogue = catalogue
   }
 
-  async load() {
-    const items = await this.#database.run(selectShoppingItems)
+  setItems(items) {
     // A backup can hold an item that has only an ingredient.
     const getIngredientName = item => this.#catalogue.getIngredient(item.ingredientId)?.displayName.toLowerCase()
     this.all = items.map(item => ({ ...item, customName: item.customName ?? getIngredientName(item) ?? '' }))
   }
 
   /** Stores the merged result of `getItems(items, connection)`, which can be asynchronous, in one transaction. */
-  async change(getItems) {
-    this.all = await this.#database.runInTransaction(async connection => {
-      const items = mergeItems(await getItems(this.all, connection), this.#catalogue)
-      const { changedItems, deletedIds } = findChanges(this.all, items)
-      await deleteShoppingItems(connection, deletedIds)
-      await upsertShoppingItems(connection, changedItems)
-      return items
-    })
+  async change(getItems, onCommit) {
+    await this.#database.runInTransaction(
+      async connection => {
+        const items = mergeItems(await getItems(this.all, connection), this.#catalogue)
+        const { changedItems, deletedIds } = findChanges(this.all, items)
+        await deleteShoppingItems(connection, deletedIds)
+        await upsertShoppingItems(connection, changedItems)
+        return items
+      },
+      items => {
+        this.all = items
+        onCommit?.()
+      },
+    )
   }
 
   /** Merges the unchecked twins, and writes nothing when there are none. */

@@ -14,12 +14,11 @@ export const loadRecipeByTitle = (store, title) =>
 
 /** Adds a row to the shopping list. `fields` override those of an item without an ingredient or an amount. */
 export async function addShoppingItem(store, fields) {
-  await store.database.run(async connection => {
+  await store.changeLibrary(async connection => {
     const position = ((await selectShoppingItems(connection)).at(-1)?.position ?? -1) + 1
     const item = { id: store.services.createId(), shoppingCategory: 'other', sourceRecipeIds: [], position, ...fields }
     await upsertShoppingItems(connection, [item])
   })
-  await store.shopping.load()
 }
 
 /** Exports the library and returns the bytes that the share sheet received. */
@@ -67,7 +66,7 @@ export async function readLibrary(store) {
 export async function readStorage({ database, services: { fileStorage } }) {
   const storage = {
     fileNames: (await fileStorage.listNames()).filter(name => !name.startsWith('thumbnail-')).sort(),
-    // The image editor's output is in the system's cache, and can belong to a thumbnail in progress.
+    // The image editor's output can belong to a thumbnail in progress.
     temporaryUris: fileStorage.listTemporaryUris().filter(uri => !uri.endsWith('render.jpg')),
   }
   for (const name of TABLE_NAMES) {

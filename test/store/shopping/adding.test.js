@@ -171,3 +171,23 @@ describe('the Units setting', () => {
     expect(getRowTexts(store)).toEqual(['200 g flour', '1 cup flour'])
   })
 })
+
+describe('a typed unknown name', () => {
+  test('merges with the ingredient that a later recipe creates', async () => {
+    await addTypedLines(store, ['2 quandongs'])
+
+    await addRecipeLines(store, ['3 ripe quandongs'])
+
+    expect(getRowTexts(store)).toEqual(['5 quandongs'])
+  })
+
+  test('keeps its category after the list is cleared and the app restarts', async () => {
+    await addTypedLines(store, ['quandongs'])
+    await store.shopping.setCategory(findRow(store, 'quandongs'), 'fruit')
+    await store.shopping.removeRows(store.shopping.checklist.rows)
+
+    store = await openTestStore(store.services)
+
+    expect(store.ingredients.matchIngredient('quandongs')).toMatchObject({ shoppingCategory: 'fruit' })
+  })
+})

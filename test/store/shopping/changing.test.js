@@ -88,7 +88,7 @@ describe('loading', () => {
   })
 
   test('merges stored twins', async () => {
-    await store.loadLibrary()
+    store = await openTestStore(store.services)
 
     expect(await store.database.run(selectShoppingItems)).toMatchObject([{ quantity: 4, customName: 'leeks' }])
   })
@@ -96,7 +96,7 @@ describe('loading', () => {
   test('shows both twins when the merge cannot be written', async () => {
     store.services.database.failWhen(sql => sql.includes('DELETE'))
 
-    await store.shopping.load()
+    store = await openTestStore(store.services)
 
     expect(getRowTexts(store)).toHaveLength(2)
   })

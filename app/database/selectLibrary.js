@@ -1,0 +1,16 @@
+import { selectCategories } from './categoryRepository'
+import { selectIngredients } from './ingredientRepository'
+import { selectRecipeSummaries } from './recipeRepository'
+import { selectSettings } from './settingRepository'
+import { selectShoppingItems } from './shoppingRepository'
+
+/** Returns everything that the stores hold of the library in memory. */
+export async function selectLibrary(connection) {
+  return {
+    settings: await selectSettings(connection),
+    categories: await selectCategories(connection),
+    ingredients: await selectIngredients(connection),
+    summaries: await selectRecipeSummaries(connection),
+    shoppingItems: await selectShoppingItems(connection),
+  }
+}
