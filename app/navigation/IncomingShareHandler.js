@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 
 import { useServices } from '../context/StoreContext'
 import { MAX_BATCH_PHOTO_COUNT } from '../domain/limits'
-import { getTextRoute } from '../screens/pasteText/getTextRoute'
 import { classifyText, TEXT_ERROR_MESSAGES } from '../store/imports/classifyText'
+import { getTextRoute } from './getTextRoute'
 
 /** Opens the import for whatever another app shares, above the current screen, so that an open editor keeps its form. */
 export function IncomingShareHandler() {

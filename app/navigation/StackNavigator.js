@@ -21,6 +21,8 @@ const Stack = createNativeStackNavigator()
 // No screen is a native modal: on iOS one would cover the sheets, dialogs and toasts.
 const SCREEN_OPTIONS = { headerShown: false, headerBackButtonMenuEnabled: false }
 const COOK_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false }
+// From iOS 26 a swipe anywhere goes back, which would compete with dragging a zoomed page.
+const SOURCE_PAGES_OPTIONS = { fullScreenGestureEnabled: false }
 
 export function StackNavigator() {
   return (
@@ -28,7 +30,7 @@ export function StackNavigator() {
       <Stack.Screen name='Tabs' component={TabNavigator} />
       <Stack.Screen name='Recipe' component={RecipeScreen} />
       <Stack.Screen name='Editor' component={EditorScreen} />
-      <Stack.Screen name='SourcePages' component={SourcePagesScreen} />
+      <Stack.Screen name='SourcePages' component={SourcePagesScreen} options={SOURCE_PAGES_OPTIONS} />
       <Stack.Screen name='Cook' component={CookScreen} options={COOK_OPTIONS} />
       <Stack.Screen name='PhotoImport' component={PhotoImportScreen} />
       <Stack.Screen name='WebImport' component={WebImportScreen} />

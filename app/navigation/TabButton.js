@@ -19,7 +19,7 @@ export function TabButton({ label, icon, badgeCount, isSelected, onPress }) {
       style={[styles.tab, isSelected && styles.selected]}
       onPress={onPress}
     >
-      <View>
+      <View style={styles.icon}>
         <Icon name={icon} size={24} color={color} />
         {badgeCount > 0 && (
           <View style={styles.badge}>
@@ -39,6 +39,8 @@ export function TabButton({ label, icon, badgeCount, isSelected, onPress }) {
 const useStyles = createStyles(colors => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: RADIUS },
   selected: { backgroundColor: colors.surface },
+  // In a column, Yoga would limit the absolute badge to the icon's width and truncate its count.
+  icon: { flexDirection: 'row' },
   badge: {
     position: 'absolute',
     top: -4,

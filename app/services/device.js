@@ -19,8 +19,9 @@ export function createDevice() {
 }
 
 async function setKeepAwake(isAwake) {
-  if (isAwake) return activateKeepAwakeAsync(KEEP_AWAKE_TAG)
-
-  // Android rejects once the activity is destroyed, which has already released the screen.
-  await deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {})
+  try {
+    await (isAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG))
+  } catch {
+    // Android rejects while there is no activity, and so no screen to keep on or release.
+  }
 }

@@ -58,6 +58,12 @@ test('resolves setKeepAwake(false) after the Android activity is destroyed', asy
   await expect(createDevice().setKeepAwake(false)).resolves.toBeUndefined()
 })
 
+test('resolves setKeepAwake(true) while Android has no activity', async () => {
+  activateKeepAwakeAsync.mockRejectedValueOnce(new Error('The current activity is no longer available'))
+
+  await expect(createDevice().setKeepAwake(true)).resolves.toBeUndefined()
+})
+
 test('hides the splash screen only on request', () => {
   const device = createDevice()
   expect(hide).not.toHaveBeenCalled()

@@ -1,14 +1,12 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '../../context/ThemeContext'
-import { createStyles } from '../../style/createStyles'
 import { PILL_RADIUS } from '../../style/tokens'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
 /** A small status pill. `color` and `backgroundColor` are keys of the palette. */
 export function Badge({ label, icon, color = 'textMuted', backgroundColor = 'surface' }) {
-  const styles = useStyles()
   const { colors } = useTheme()
   return (
     <View style={[styles.badge, { backgroundColor: colors[backgroundColor] }]}>
@@ -20,7 +18,7 @@ export function Badge({ label, icon, color = 'textMuted', backgroundColor = 'sur
   )
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -31,4 +29,4 @@ const useStyles = createStyles(() => ({
     borderRadius: PILL_RADIUS,
   },
   label: { flexShrink: 1 },
-}))
+})

@@ -3,14 +3,14 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { SCREEN_MARGIN } from '../../style/tokens'
 
 /** Chips on one line that scrolls from edge to edge. Props, including `ref`, go to the ScrollView. */
-export function ChipRow(props) {
+export function ChipRow({ contentContainerStyle, ...props }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps='handled'
       style={styles.row}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
       {...props}
     />
   )

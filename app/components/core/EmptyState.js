@@ -1,7 +1,6 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '../../context/ThemeContext'
-import { createStyles } from '../../style/createStyles'
 import { PILL_RADIUS, SCREEN_MARGIN } from '../../style/tokens'
 import { Icon } from './Icon'
 import { Illustration } from './Illustration'
@@ -9,7 +8,6 @@ import { Text } from './Text'
 
 /** An empty or error state: a drawing (`illustrationId` or `icon`), a sentence, and the next action as `children`. */
 export function EmptyState({ illustrationId, icon, tint = 'yellow', title, message, style, children }) {
-  const styles = useStyles()
   const { background, foreground } = useTheme().colors.tints[tint]
   return (
     <View style={[styles.container, style]}>
@@ -35,7 +33,7 @@ export function EmptyState({ illustrationId, icon, tint = 'yellow', title, messa
   )
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 32 },
   circle: {
     width: 112,
@@ -47,4 +45,4 @@ const useStyles = createStyles(() => ({
   },
   text: { maxWidth: 320, textAlign: 'center' },
   actions: { width: '100%', maxWidth: 320, gap: 10, marginTop: 16 },
-}))
+})

@@ -1,12 +1,12 @@
+import { StyleSheet } from 'react-native'
+
 import { useTheme } from '../../context/ThemeContext'
-import { createStyles } from '../../style/createStyles'
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from '../../style/tokens'
 import { Icon } from './Icon'
 import { Touchable } from './Touchable'
 
 /** `label` is read by screen readers. `color` and the optional `backgroundColor` are keys of the palette. */
 export function IconButton({ icon, label, color, backgroundColor, size = 24, style, ...props }) {
-  const styles = useStyles()
   const { colors } = useTheme()
   return (
     <Touchable
@@ -19,7 +19,7 @@ export function IconButton({ icon, label, color, backgroundColor, size = 24, sty
   )
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -27,4 +27,4 @@ const useStyles = createStyles(() => ({
     justifyContent: 'center',
     borderRadius: PILL_RADIUS,
   },
-}))
+})

@@ -2,11 +2,20 @@ import { useState } from 'react'
 
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { SAVE_ERROR_MESSAGE } from '../../store/attemptWrite'
-import { ConfirmDialog } from './ConfirmDialog'
+import { ConfirmButtons } from './ConfirmButtons'
+import { Dialog } from './Dialog'
 import { TextField } from './TextField'
 
 /** Asks for a name. `getError(name)` returns a message or null; `onSave(name)` writes it, and the dialog then closes. */
-export function NameDialog({ initialName = '', placeholder, confirmTitle = 'Save', getError, onSave, ...dialogProps }) {
+export function NameDialog({ title, onClose, ...formProps }) {
+  return (
+    <Dialog isOpen title={title} onClose={onClose}>
+      <NameForm {...formProps} onClose={onClose} />
+    </Dialog>
+  )
+}
+
+function NameForm({ initialName = '', placeholder, confirmTitle, getError, onSave, onClose }) {
   const attemptWrite = useAttemptWrite()
   const [form, setForm] = useState({ name: initialName, error: null })
 
@@ -15,11 +24,11 @@ export function NameDialog({ initialName = '', placeholder, confirmTitle = 'Save
     // A failed write shows in the field as well, because the keyboard can cover the toast.
     const error = getError(name) ?? ((await attemptWrite(() => onSave(name))) ? null : SAVE_ERROR_MESSAGE)
     if (error) setForm({ name, error })
-    else dialogProps.onClose()
+    else onClose()
   }
 
   return (
-    <ConfirmDialog isOpen confirmTitle={confirmTitle} onConfirm={submitName} {...dialogProps}>
+    <>
       <TextField
         label='Name'
         placeholder={placeholder}
@@ -31,6 +40,7 @@ export function NameDialog({ initialName = '', placeholder, confirmTitle = 'Save
         onChangeText={name => setForm({ name, error: null })}
         onSubmitEditing={submitName}
       />
-    </ConfirmDialog>
+      <ConfirmButtons confirmTitle={confirmTitle} onConfirm={submitName} onCancel={onClose} />
+    </>
   )
 }

@@ -58,7 +58,13 @@ function MountedSheet({ isOpen, onClose, title, headerAction, footer, children }
   }, [isOpen])
 
   return (
-    <View aria-modal={isOpen} aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+    <View
+      collapsable={false}
+      accessibilityViewIsModal={isOpen}
+      aria-hidden={!isOpen}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+      onAccessibilityEscape={onClose}
+    >
       <FooterContext value={<View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>}>
         <BottomSheet
           ref={sheetRef}

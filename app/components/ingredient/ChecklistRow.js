@@ -6,10 +6,15 @@ import { CheckMark } from '../core/CheckMark'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
-/** A checkbox row with a bold `amount`, a `name` and an optional `caption`. Its height is the same in every state. */
+/**
+ * A checkbox row with a bold `amount` and a `name`, optionally followed by a `note` on the same line or a `caption`
+ * below. Its height is the same in every state.
+ */
 export function ChecklistRow({
   amount,
+  amountColor = 'text',
   name,
+  note,
   caption,
   captionLineCount,
   isChecked,
@@ -24,7 +29,7 @@ export function ChecklistRow({
     <Touchable
       role='checkbox'
       aria-checked={isChecked}
-      aria-label={`${amount} ${name}`.trim()}
+      aria-label={[`${amount} ${name}`.trim(), note].filter(Boolean).join(', ')}
       style={style}
       {...props}
     >
@@ -32,8 +37,9 @@ export function ChecklistRow({
         <CheckMark isChecked={isChecked} />
         <View style={styles.texts}>
           <Text color={color} style={isStruckThrough && styles.struckThrough}>
-            {amount ? <Text variant='bodyBold' color={color}>{`${amount} `}</Text> : null}
+            {amount ? <Text variant='bodyBold' color={isDimmed ? color : amountColor}>{`${amount} `}</Text> : null}
             {name}
+            {note ? <Text color='textMuted'>, {note}</Text> : null}
           </Text>
           {caption ? (
             <Text variant='caption' color='textMuted' numberOfLines={captionLineCount}>

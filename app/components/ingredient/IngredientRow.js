@@ -1,21 +1,19 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatCount } from '../../domain/formatCount'
 import { getIngredientIllustrationId } from '../../domain/recipeCover'
 import { isIngredientInSeason } from '../../domain/seasons'
 import { formatShoppingCategory } from '../../domain/shoppingCategories'
-import { RADIUS, SCREEN_MARGIN } from '../../style/tokens'
+import { SCREEN_MARGIN } from '../../style/tokens'
 import { Icon } from '../core/Icon'
-import { Illustration, useIllustrationTint } from '../core/Illustration'
+import { IllustrationTile } from '../core/IllustrationTile'
 import { ListRow } from '../core/ListRow'
 
 /** An ingredient with its category and recipe count. `label` is the name or alias by which a search found it. */
 export const IngredientRow = observer(function IngredientRow({ ingredient, label, trailing, ...props }) {
   const { calendar, search } = useStore()
-  const illustrationId = getIngredientIllustrationId(ingredient)
-  const { background } = useIllustrationTint(illustrationId)
   const { id, displayName, shoppingCategory } = ingredient
   const recipeCount = search.countRecipesWithIngredient(id)
   const isInSeason = isIngredientInSeason(ingredient, calendar.seasonMonth)
@@ -30,11 +28,7 @@ export const IngredientRow = observer(function IngredientRow({ ingredient, label
       subtitle={details.join(' · ')}
       aria-label={[displayName, ...details, isInSeason && 'in season'].filter(Boolean).join(', ')}
       hasDivider
-      leading={
-        <View style={[styles.thumbnail, { backgroundColor: background }]}>
-          <Illustration id={illustrationId} size={26} />
-        </View>
-      }
+      leading={<IllustrationTile id={getIngredientIllustrationId(ingredient)} />}
       trailing={
         <>
           {isInSeason && <Icon name='leaf' size={18} color='success' />}
@@ -49,5 +43,4 @@ export const IngredientRow = observer(function IngredientRow({ ingredient, label
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: SCREEN_MARGIN },
-  thumbnail: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },
 })

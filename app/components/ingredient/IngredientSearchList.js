@@ -2,11 +2,12 @@ import { observer } from 'mobx-react-lite'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { List } from '../core/List'
+import { GroupTitle } from '../core/GroupTitle'
 import { useStore } from '../../context/StoreContext'
 import { SCREEN_MARGIN } from '../../style/tokens'
 import { Button } from '../core/Button'
 import { EmptyState } from '../core/EmptyState'
+import { List } from '../core/List'
 import { SearchField } from '../core/SearchField'
 import { Text } from '../core/Text'
 import { IngredientRow } from './IngredientRow'
@@ -42,11 +43,7 @@ export const IngredientSearchList = observer(function IngredientSearchList({
 
   function renderItem({ item: { title, ingredient, label } }) {
     if (ingredient) return <IngredientRow ingredient={ingredient} label={label} {...getRowProps(ingredient)} />
-    return (
-      <Text variant='overline' color='textMuted' role='heading' style={styles.groupTitle}>
-        {title}
-      </Text>
-    )
+    return <GroupTitle style={styles.groupTitle}>{title}</GroupTitle>
   }
 
   return (

@@ -1,33 +1,29 @@
-import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
+import { usePushScreen } from '../../hooks/usePushScreen'
 import { Button } from '../core/Button'
 import { ButtonRow } from '../core/ButtonRow'
 
 /** The next action of a screen whose library is empty. */
 export function AddRecipeButtons() {
-  const navigation = useNavigation()
+  const pushScreen = usePushScreen()
   return (
     <View style={styles.buttons}>
-      <Button
-        title='Photo'
-        icon='camera-outline'
-        onPress={() => navigation.navigate('PhotoImport', { source: 'camera' })}
-      />
+      <Button title='Photo' icon='camera-outline' onPress={() => pushScreen('PhotoImport', { source: 'camera' })} />
       <ButtonRow>
         <Button
           variant='secondary'
           title='Web'
           icon='link-variant'
           style={styles.button}
-          onPress={() => navigation.navigate('WebImport')}
+          onPress={() => pushScreen('WebImport')}
         />
         <Button
           variant='secondary'
           title='Manual'
           icon='pencil-outline'
           style={styles.button}
-          onPress={() => navigation.navigate('Editor', {})}
+          onPress={() => pushScreen('Editor', {})}
         />
       </ButtonRow>
     </View>

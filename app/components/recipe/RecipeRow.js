@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatMinutes } from '../../domain/recipeTime'
+import { usePushScreen } from '../../hooks/usePushScreen'
 import { createStyles } from '../../style/createStyles'
 import { RADIUS, SCREEN_MARGIN } from '../../style/tokens'
 import { Icon } from '../core/Icon'
@@ -16,7 +16,7 @@ const THUMBNAIL_SIZE = 68
 /** A list row that opens its recipe. `note` is an extra line; `onOpen` is called before navigating. */
 export const RecipeRow = observer(function RecipeRow({ summary, note, onOpen }) {
   const styles = useStyles()
-  const navigation = useNavigation()
+  const pushScreen = usePushScreen()
   const { categories, recipes } = useStore()
   const time = summary.totalMin === null ? null : formatMinutes(summary.totalMin)
   const details = [time, categories.getById(summary.categoryId)?.name].filter(Boolean)
@@ -24,7 +24,7 @@ export const RecipeRow = observer(function RecipeRow({ summary, note, onOpen }) 
 
   function openRecipe() {
     onOpen?.()
-    navigation.push('Recipe', { recipeId: summary.id })
+    pushScreen('Recipe', { recipeId: summary.id })
   }
 
   return (

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite'
-import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatOverdue, formatTimerName } from '../../domain/cooking/formatTimer'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { createStyles } from '../../style/createStyles'
 import { RADIUS } from '../../style/tokens'
 import { Button } from '../core/Button'
@@ -31,9 +31,7 @@ const AlertContent = observer(function AlertContent({ timer }) {
   const name = formatTimerName(timer)
   const recipeTitle = recipes.getSummary(timer.recipeId)?.title
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`Time's up: ${name}`)
-  }, [name])
+  useAnnouncement(`Time's up: ${name}`)
 
   function openStep() {
     actions.openStep()

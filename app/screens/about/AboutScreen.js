@@ -1,5 +1,5 @@
 import { Image } from 'expo-image'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import appIcon from '../../../assets/icon.png'
@@ -11,15 +11,14 @@ import { ScreenHeader } from '../../components/core/ScreenHeader'
 import { SectionHeader } from '../../components/core/SectionHeader'
 import { Text } from '../../components/core/Text'
 import { useServices } from '../../context/StoreContext'
-import { createStyles } from '../../style/createStyles'
+import { useOpenLink } from '../../hooks/useOpenLink'
 import { SCREEN_MARGIN, SHEET_RADIUS } from '../../style/tokens'
 import { CREDITS, PRIVACY_ITEMS, WEB_REQUEST_ITEMS, WEB_REQUEST_NOTE } from './aboutContent'
 
 export function AboutScreen() {
-  const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const { device, showToast } = useServices()
-  const openLink = url => device.openUrl(url).catch(() => showToast({ text: "Couldn't open that link" }))
+  const { device } = useServices()
+  const openLink = useOpenLink()
 
   return (
     <Screen>
@@ -61,10 +60,10 @@ export function AboutScreen() {
   )
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN },
   identity: { alignItems: 'center', paddingTop: 28, paddingBottom: 24 },
   appIcon: { width: 88, height: 88, marginBottom: 12, borderRadius: SHEET_RADIUS },
   section: { marginTop: 20 },
   requests: { marginVertical: 12 },
-}))
+})

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useRef, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
@@ -17,12 +18,13 @@ import { DeleteCategoryDialog } from './DeleteCategoryDialog'
 
 export const CategoriesScreen = observer(function CategoriesScreen() {
   const { categories } = useStore()
+  const isFocused = useIsFocused()
   const scrollRef = useRef(null)
   const [isReordering, setIsReordering] = useState(false)
   // `{ kind, category }`, where `kind` is 'add', 'rename' or 'delete'.
   const [dialog, setDialog] = useState(null)
   const closeDialog = () => setDialog(null)
-  useBackHandler(isReordering, () => setIsReordering(false))
+  useBackHandler(isReordering && isFocused, () => setIsReordering(false))
 
   async function addCategory(name) {
     await categories.add(name)

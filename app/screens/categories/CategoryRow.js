@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite'
 import { AccessibilityInfo, View } from 'react-native'
-import Animated, { LinearTransition } from 'react-native-reanimated'
+import Animated from 'react-native-reanimated'
 
 import { IconButton } from '../../components/core/IconButton'
-import { Illustration, useIllustrationTint } from '../../components/core/Illustration'
+import { IllustrationTile } from '../../components/core/IllustrationTile'
 import { MoveButtons } from '../../components/core/MoveButtons'
 import { Text } from '../../components/core/Text'
 import { Touchable } from '../../components/core/Touchable'
@@ -12,9 +12,7 @@ import { formatCount } from '../../domain/formatCount'
 import { getRecipeCover } from '../../domain/recipeCover'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { createStyles } from '../../style/createStyles'
-import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, RADIUS } from '../../style/tokens'
-
-const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS)
+import { ROW_TRANSITION } from '../../style/motion'
 
 export const CategoryRow = observer(function CategoryRow({ category, index, isReordering, onRename, onDelete }) {
   const styles = useStyles()
@@ -24,7 +22,6 @@ export const CategoryRow = observer(function CategoryRow({ category, index, isRe
   const recipeCount = categories.recipeCountsById.get(id)
   const countText = recipeCount > 0 ? formatCount(recipeCount, 'recipe') : 'No recipes'
   const illustrationId = getRecipeCover({ title: '', categoryName: name, ingredients: [] }).mainId
-  const tint = useIllustrationTint(illustrationId)
 
   async function moveCategory(offset) {
     const isMoved = await attemptWrite(() => categories.move(id, offset))
@@ -39,9 +36,7 @@ export const CategoryRow = observer(function CategoryRow({ category, index, isRe
         style={styles.main}
         onPress={onRename}
       >
-        <View style={[styles.tile, { backgroundColor: tint.background }]}>
-          <Illustration id={illustrationId} size={26} />
-        </View>
+        <IllustrationTile id={illustrationId} />
         <View style={styles.texts}>
           <Text variant='rowTitle' maxFontSizeMultiplier={1.5}>
             {name}
@@ -80,13 +75,6 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.background,
   },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
-  tile: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS,
-  },
   texts: { flex: 1 },
   actions: { flexDirection: 'row' },
 }))

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { Button } from '../../components/core/Button'
 import { EmptyState } from '../../components/core/EmptyState'
+import { usePushScreen } from '../../hooks/usePushScreen'
 
 export function NoStepsPage({ recipeId }) {
-  const navigation = useNavigation()
+  const pushScreen = usePushScreen()
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
@@ -13,7 +13,7 @@ export function NoStepsPage({ recipeId }) {
         title='No steps yet'
         message='Add the method to follow it here, or tick off the ingredients below.'
       >
-        <Button title='Add steps' icon='pencil-outline' onPress={() => navigation.push('Editor', { recipeId })} />
+        <Button title='Add steps' icon='pencil-outline' onPress={() => pushScreen('Editor', { recipeId })} />
       </EmptyState>
     </ScrollView>
   )

@@ -1,7 +1,8 @@
 import { observer } from 'mobx-react-lite'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { Chip } from '../../components/core/Chip'
+import { ChipRow } from '../../components/core/ChipRow'
 import { useStore } from '../../context/StoreContext'
 import { suggestNames, suggestUnits } from '../../store/editor/ingredientInputs'
 
@@ -13,19 +14,14 @@ export const IngredientSuggestions = observer(function IngredientSuggestions({ i
   const suggestions = inputName === 'name' ? suggestNames(item, ingredients.suggestIngredients) : suggestUnits(item)
   if (suggestions.length === 0) return null
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps='always'
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow contentContainerStyle={styles.chips}>
       {suggestions.map(({ label, changes }, index) => (
         <Chip key={index} label={label} onPress={() => onSelect(changes)} />
       ))}
-    </ScrollView>
+    </ChipRow>
   )
 })
 
 const styles = StyleSheet.create({
-  chips: { gap: 6, paddingVertical: 4 },
+  chips: { gap: 6, paddingHorizontal: 0 },
 })

@@ -15,7 +15,6 @@ export function useInterruptionRecovery(editor) {
   useEffect(() => {
     // A failed write is ignored: the form is still on screen, and Save reports a full disk.
     const storeEditor = interruptedEditor => settings.update({ interruptedEditor }).catch(() => {})
-    const clearEditor = () => settings.values.interruptedEditor && storeEditor(null)
 
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active' || !editor.hasUnsavedChanges) return
@@ -23,7 +22,9 @@ export function useInterruptionRecovery(editor) {
     })
     return () => {
       subscription.remove()
-      clearEditor()
+      // Android also unmounts every screen when it destroys the activity of a backgrounded app.
+      const isInterrupted = AppState.currentState === 'background' && editor.hasUnsavedChanges
+      if (!isInterrupted && settings.values.interruptedEditor) storeEditor(null)
     }
   }, [editor, params, settings])
 }

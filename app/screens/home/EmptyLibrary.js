@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { GroupTitle } from '../../components/core/GroupTitle'
 import { Text } from '../../components/core/Text'
 import { AddRecipeButtons } from '../../components/recipe/AddRecipeButtons'
 import { IllustratedCover } from '../../components/recipe/IllustratedCover'
@@ -26,9 +27,7 @@ export function EmptyLibrary() {
         </View>
         <AddRecipeButtons />
       </View>
-      <Text variant='overline' color='textMuted' role='heading' style={styles.produceTitle}>
-        In season now
-      </Text>
+      <GroupTitle style={styles.produceTitle}>In season now</GroupTitle>
       <SeasonalProduceChips />
     </>
   )

@@ -11,8 +11,7 @@ import { EmptyLibrary } from './EmptyLibrary'
 import { HomeSection } from './HomeSection'
 import { ImportBanner } from './ImportBanner'
 
-// The key stops a recycled cell from keeping the horizontal scroll offset of another section.
-const renderSection = ({ item }) => <HomeSection key={item.key} section={item} />
+const renderSection = ({ item }) => <HomeSection section={item} />
 
 export const HomeScreen = observer(function HomeScreen() {
   const { calendar, home } = useStore()

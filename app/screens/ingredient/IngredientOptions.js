@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { View } from 'react-native'
 
 import { Icon } from '../../components/core/Icon'
 import { ListRow } from '../../components/core/ListRow'
+import { NameDialog } from '../../components/core/NameDialog'
 import { ShoppingCategorySheet } from '../../components/ingredient/ShoppingCategorySheet'
 import { useStore } from '../../context/StoreContext'
 import { formatShoppingCategory } from '../../domain/shoppingCategories'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
-import { RenameDialog } from './RenameDialog'
+import { usePushScreen } from '../../hooks/usePushScreen'
 
 /** The shopping category, and for a user-created ingredient the rename and merge actions. */
 export function IngredientOptions({ ingredient }) {
-  const navigation = useNavigation()
+  const pushScreen = usePushScreen()
   const attemptWrite = useAttemptWrite()
   const { ingredients } = useStore()
   const [isCategorySheetOpen, setIsCategorySheetOpen] = useState(false)
@@ -32,7 +32,7 @@ export function IngredientOptions({ ingredient }) {
           <OptionRow title='Rename' onPress={() => setIsRenaming(true)} />
           <OptionRow
             title='Merge into another ingredient'
-            onPress={() => navigation.push('IngredientPicker', { mergeSourceId: ingredient.id })}
+            onPress={() => pushScreen('IngredientPicker', { mergeSourceId: ingredient.id })}
           />
         </>
       )}
@@ -42,7 +42,15 @@ export function IngredientOptions({ ingredient }) {
         onSelect={shoppingCategory => attemptWrite(() => ingredients.update(ingredient.id, { shoppingCategory }))}
         onClose={() => setIsCategorySheetOpen(false)}
       />
-      {isRenaming && <RenameDialog ingredient={ingredient} onClose={() => setIsRenaming(false)} />}
+      {isRenaming && (
+        <NameDialog
+          title='Rename ingredient'
+          initialName={ingredient.displayName}
+          getError={name => ingredients.getNameError(ingredient.id, name)}
+          onSave={name => ingredients.rename(ingredient.id, name)}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
     </View>
   )
 }

@@ -7,14 +7,16 @@ import { Screen } from '../../components/core/Screen'
 import { ScreenHeader } from '../../components/core/ScreenHeader'
 import { IngredientSearchList } from '../../components/ingredient/IngredientSearchList'
 import { useStore } from '../../context/StoreContext'
+import { usePushScreen } from '../../hooks/usePushScreen'
 
-export const IngredientListScreen = observer(function IngredientListScreen({ navigation }) {
+export const IngredientListScreen = observer(function IngredientListScreen() {
+  const pushScreen = usePushScreen()
   const { search } = useStore()
   const insets = useSafeAreaInsets()
 
   function openIngredient({ id }) {
     Keyboard.dismiss()
-    navigation.push('Ingredient', { ingredientId: id })
+    pushScreen('Ingredient', { ingredientId: id })
   }
 
   return (

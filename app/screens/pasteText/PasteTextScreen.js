@@ -11,11 +11,11 @@ import { ScreenFooter } from '../../components/core/ScreenFooter'
 import { ScreenHeader } from '../../components/core/ScreenHeader'
 import { Text } from '../../components/core/Text'
 import { usePaste } from '../../hooks/usePaste'
+import { getTextRoute } from '../../navigation/getTextRoute'
 import { createDraft } from '../../parsing/createDraft'
 import { classifyText, isTextTooLong, TEXT_ERROR_MESSAGES } from '../../store/imports/classifyText'
 import { createStyles } from '../../style/createStyles'
 import { RADIUS, SCREEN_MARGIN } from '../../style/tokens'
-import { getTextRoute } from './getTextRoute'
 
 const EXAMPLE_TEXT = 'Leek soup\nServes 4\n\n2 leeks\n30 g butter\n\nSoften the leeks in the butter…'
 
@@ -27,7 +27,7 @@ export function PasteTextScreen({ navigation, route: { params = {} } }) {
   const [errorCode, setErrorCode] = useState(params.errorCode)
   const [nextRoute, setNextRoute] = useState(null)
   const hasText = text.trim() !== ''
-  const paste = usePaste(changeText)
+  const pasteText = usePaste(changeText)
 
   // An effect, so that the discard prompt is disarmed before the screen is removed.
   useEffect(() => {
@@ -75,7 +75,7 @@ export function PasteTextScreen({ navigation, route: { params = {} } }) {
         {hasText ? (
           <Button title='Read recipe' onPress={readRecipe} />
         ) : (
-          <Button icon='clipboard-outline' title='Paste' onPress={paste} />
+          <Button icon='clipboard-outline' title='Paste' onPress={pasteText} />
         )}
       </ScreenFooter>
       <DiscardPrompt hasUnsavedChanges={hasText && !nextRoute} />

@@ -2,12 +2,12 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '../../components/core/Button'
+import { HeaderRow } from '../../components/core/HeaderRow'
 import { InlineMessage } from '../../components/core/InlineMessage'
 import { ProgressBar } from '../../components/core/ProgressBar'
 import { Text } from '../../components/core/Text'
 import { useStore } from '../../context/StoreContext'
 import { formatFailedCount, formatReadingProgress, formatReadyCount } from '../../domain/describeImports'
-import { MIN_TOUCH_SIZE } from '../../style/tokens'
 
 // The photo being read counts as half done, so that the bar of a single photo is not empty.
 const getProgressRatio = ({ finishedCount, totalCount }) => (finishedCount + 0.5) / totalCount
@@ -23,8 +23,8 @@ export const QueueStatus = observer(function QueueStatus({ isEditing, onToggleEd
   const { progress } = imports.photos
   return (
     <View style={styles.status}>
-      <View style={styles.line}>
-        <Text variant='bodyBold' aria-live='polite' style={styles.title}>
+      <HeaderRow style={styles.line}>
+        <Text variant='bodyBold' accessibilityLiveRegion='polite' style={styles.title}>
           {progress ? formatReadingProgress(progress) : describeResult(imports)}
         </Text>
         {progress && (
@@ -40,7 +40,7 @@ export const QueueStatus = observer(function QueueStatus({ isEditing, onToggleEd
             onPress={onToggleEditing}
           />
         )}
-      </View>
+      </HeaderRow>
       {progress && <ProgressBar label='Photos read' progress={getProgressRatio(progress)} style={styles.bar} />}
     </View>
   )
@@ -48,15 +48,7 @@ export const QueueStatus = observer(function QueueStatus({ isEditing, onToggleEd
 
 const styles = StyleSheet.create({
   status: { paddingTop: 8 },
-  line: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: 4,
-  },
+  line: { columnGap: 4 },
   title: { flexShrink: 1 },
   editButton: { justifyContent: 'flex-end' },
   bar: { marginTop: 4, marginBottom: 8 },

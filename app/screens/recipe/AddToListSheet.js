@@ -4,6 +4,8 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '../../components/core/Button'
+import { GroupTitle } from '../../components/core/GroupTitle'
+import { HeaderRow } from '../../components/core/HeaderRow'
 import { InlineMessage } from '../../components/core/InlineMessage'
 import { ScreenFooter } from '../../components/core/ScreenFooter'
 import { Sheet } from '../../components/core/Sheet'
@@ -17,21 +19,21 @@ import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { useIngredientFormatter } from '../../hooks/useIngredientFormatter'
 import { SAVE_ERROR_MESSAGE } from '../../store/attemptWrite'
 
-/** The checklist of a recipe's ingredients. Each opening starts with all of them ticked. */
+/** The checklist of a recipe's ingredients. Each opening starts with all of them checked. */
 export function AddToListSheet({ isOpen, recipe, servings, onClose }) {
   const navigation = useNavigation()
   const { services, shopping } = useStore()
   const attemptWrite = useAttemptWrite()
-  const [untickedRows, setUntickedRows] = useState([])
+  const [uncheckedRows, setUncheckedRows] = useState([])
   const [status, setStatus] = useState('idle')
   const [wasOpen, setWasOpen] = useState(false)
   const [isOnList, setIsOnList] = useState(false)
-  const tickedCount = recipe.ingredients.length - untickedRows.length
+  const checkedCount = recipe.ingredients.length - uncheckedRows.length
 
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen)
     if (isOpen) {
-      setUntickedRows([])
+      setUncheckedRows([])
       setStatus('idle')
       setIsOnList(shopping.hasRecipe(recipe.id))
     }
@@ -40,7 +42,7 @@ export function AddToListSheet({ isOpen, recipe, servings, onClose }) {
   async function addRows() {
     // The status stays 'saving' while the sheet closes, so that a double tap adds nothing twice.
     setStatus('saving')
-    const rows = recipe.ingredients.filter(row => !untickedRows.includes(row))
+    const rows = recipe.ingredients.filter(row => !uncheckedRows.includes(row))
     if (!(await attemptWrite(() => shopping.addRecipeRows(recipe, rows, servings)))) return setStatus('failed')
 
     onClose()
@@ -53,9 +55,9 @@ export function AddToListSheet({ isOpen, recipe, servings, onClose }) {
   const footer = (
     <ScreenFooter message={status === 'failed' && <InlineMessage tone='error'>{SAVE_ERROR_MESSAGE}</InlineMessage>}>
       <Button
-        title={tickedCount > 0 ? `Add ${formatCount(tickedCount, 'item')}` : 'Nothing ticked'}
+        title={checkedCount > 0 ? `Add ${formatCount(checkedCount, 'item')}` : 'Nothing ticked'}
         icon='basket-outline'
-        disabled={tickedCount === 0 || status === 'saving'}
+        disabled={checkedCount === 0 || status === 'saving'}
         onPress={addRows}
       />
     </ScreenFooter>
@@ -68,61 +70,66 @@ export function AddToListSheet({ isOpen, recipe, servings, onClose }) {
           This recipe is already on your list. Adding it again adds to the amounts.
         </InlineMessage>
       )}
-      <IngredientChecklist recipe={recipe} servings={servings} untickedRows={untickedRows} onChange={setUntickedRows} />
+      <IngredientChecklist
+        recipe={recipe}
+        servings={servings}
+        uncheckedRows={uncheckedRows}
+        onChange={setUncheckedRows}
+      />
     </Sheet>
   )
 }
 
-const IngredientChecklist = observer(function IngredientChecklist({ recipe, servings, untickedRows, onChange }) {
+const IngredientChecklist = observer(function IngredientChecklist({ recipe, servings, uncheckedRows, onChange }) {
   const { ingredients } = useStore()
   const formatRow = useIngredientFormatter(servings / recipe.servings)
-  const isTicked = row => !untickedRows.includes(row)
-  const tickedBasicRows = recipe.ingredients.filter(
-    row => isTicked(row) && isBasicIngredient(ingredients.getById(row.ingredientId)),
+  const isChecked = row => !uncheckedRows.includes(row)
+  const checkedBasicRows = recipe.ingredients.filter(
+    row => isChecked(row) && isBasicIngredient(ingredients.getById(row.ingredientId)),
   )
 
   function renderRow(row, index) {
     const { amount, name, note } = formatRow(row)
     const toggleRow = () =>
-      onChange(isTicked(row) ? [...untickedRows, row] : untickedRows.filter(other => other !== row))
+      onChange(isChecked(row) ? [...uncheckedRows, row] : uncheckedRows.filter(other => other !== row))
     return (
       <ChecklistRow
         key={index}
         amount={amount}
         name={name}
         caption={note}
-        isChecked={isTicked(row)}
-        isDimmed={!isTicked(row)}
+        isChecked={isChecked(row)}
+        isDimmed={!isChecked(row)}
         onPress={toggleRow}
       />
     )
   }
 
   function renderShortcut() {
-    if (tickedBasicRows.length > 0) {
+    if (checkedBasicRows.length > 0) {
       return (
-        <Button variant='link' title='Untick basics' onPress={() => onChange([...untickedRows, ...tickedBasicRows])} />
+        <Button
+          variant='link'
+          title='Untick basics'
+          onPress={() => onChange([...uncheckedRows, ...checkedBasicRows])}
+        />
       )
     }
-    if (untickedRows.length > 0) return <Button variant='link' title='Tick all' onPress={() => onChange([])} />
+    if (uncheckedRows.length > 0) return <Button variant='link' title='Tick all' onPress={() => onChange([])} />
     return <Button variant='link' title='Untick all' onPress={() => onChange(recipe.ingredients)} />
   }
 
   return (
     <View>
-      <View style={styles.toolbar}>
+      <HeaderRow>
         <Text variant='caption' color='textMuted'>
           For {formatCount(servings, 'serving')}
         </Text>
         {renderShortcut()}
-      </View>
+      </HeaderRow>
       {groupIngredientSections(recipe.ingredients).map(({ title, rows }, index) => (
         <View key={index}>
-          {title ? (
-            <Text variant='overline' color='textMuted' role='heading' style={index > 0 && styles.sectionTitle}>
-              {title}
-            </Text>
-          ) : null}
+          {title ? <GroupTitle style={index > 0 && styles.sectionTitle}>{title}</GroupTitle> : null}
           {rows.map(renderRow)}
         </View>
       ))}
@@ -131,12 +138,5 @@ const IngredientChecklist = observer(function IngredientChecklist({ recipe, serv
 })
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
   sectionTitle: { marginTop: 16 },
 })

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useWindowDimensions, View } from 'react-native'
 
+import { GroupTitle } from '../../components/core/GroupTitle'
 import { Icon } from '../../components/core/Icon'
 import { SectionHeader } from '../../components/core/SectionHeader'
 import { Text } from '../../components/core/Text'
@@ -10,6 +10,7 @@ import { useStore } from '../../context/StoreContext'
 import { groupIngredientSections } from '../../domain/ingredientSections'
 import { isIngredientInSeason } from '../../domain/seasons'
 import { useIngredientFormatter } from '../../hooks/useIngredientFormatter'
+import { usePushScreen } from '../../hooks/usePushScreen'
 import { createStyles } from '../../style/createStyles'
 import { MIN_TOUCH_SIZE } from '../../style/tokens'
 import { ServingsStepper } from './ServingsStepper'
@@ -29,11 +30,7 @@ export const IngredientSection = observer(function IngredientSection({ recipe, s
       </SectionHeader>
       {groupIngredientSections(recipe.ingredients).map(({ title, rows }, sectionIndex) => (
         <View key={sectionIndex} style={styles.section}>
-          {title ? (
-            <Text variant='overline' color='textMuted' role='heading' style={styles.sectionTitle}>
-              {title}
-            </Text>
-          ) : null}
+          {title ? <GroupTitle style={styles.sectionTitle}>{title}</GroupTitle> : null}
           {rows.map((row, rowIndex) => (
             <IngredientRow
               key={rowIndex}
@@ -50,7 +47,7 @@ export const IngredientSection = observer(function IngredientSection({ recipe, s
 
 const IngredientRow = observer(function IngredientRow({ ingredientId, hasAmountColumn, amount, name, note, text }) {
   const styles = useStyles()
-  const navigation = useNavigation()
+  const pushScreen = usePushScreen()
   const { fontScale } = useWindowDimensions()
   const { calendar, ingredients } = useStore()
   const ingredient = ingredients.getById(ingredientId)
@@ -61,7 +58,7 @@ const IngredientRow = observer(function IngredientRow({ ingredientId, hasAmountC
       aria-label={[text, note].filter(Boolean).join(', ')}
       accessibilityHint={isInSeason ? 'In season. Opens the ingredient.' : 'Opens the ingredient.'}
       style={styles.row}
-      onPress={() => navigation.push('Ingredient', { ingredientId })}
+      onPress={() => pushScreen('Ingredient', { ingredientId })}
     >
       {hasAmountColumn && (
         <Text

@@ -50,7 +50,7 @@ function RecipeDetail({ recipe, isNewImport }) {
     <Screen>
       <RecipeToolbar recipe={recipe} servings={servings} isOverCover={isCoverVisible} />
       <ScrollView
-        scrollEventThrottle={32}
+        scrollEventThrottle={16}
         onScroll={event => setIsCoverVisible(event.nativeEvent.contentOffset.y < COVER_HEIGHT - TOOLBAR_HEIGHT)}
       >
         <RecipeCover

@@ -10,6 +10,7 @@ import { useStore } from '../../context/StoreContext'
 import { formatCount } from '../../domain/formatCount'
 import { findLink, getLinkHost } from '../../domain/links'
 import { addTemperatureEquivalents } from '../../domain/quantities/temperatures'
+import { useOpenLink } from '../../hooks/useOpenLink'
 import { createStyles } from '../../style/createStyles'
 import { RADIUS } from '../../style/tokens'
 import { FactPanel } from './FactPanel'
@@ -75,14 +76,13 @@ export function NotesSection({ notes }) {
 
 export function SourceSection({ recipe }) {
   const navigation = useNavigation()
-  const { images, services } = useStore()
+  const { images } = useStore()
+  const openLink = useOpenLink()
   // A restored backup can hold any text here, so only a web link becomes a button.
   const link = findLink(recipe.sourceUrl ?? '')
   const pageUris = recipe.sourceImageUris.filter(name => images.hasImage(name))
   if (!link && pageUris.length === 0) return null
 
-  const openLink = () =>
-    services.device.openUrl(link).catch(() => services.showToast({ text: "Couldn't open that link" }))
   return (
     <View>
       <SectionHeader title='Source' />
@@ -92,7 +92,7 @@ export function SourceSection({ recipe }) {
           icon='link-variant'
           title={getLinkHost(link)}
           trailing={<Icon name='open-in-new' size={18} color='textMuted' />}
-          onPress={openLink}
+          onPress={() => openLink(link)}
         />
       )}
       {pageUris.length > 0 && (

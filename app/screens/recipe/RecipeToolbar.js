@@ -12,6 +12,7 @@ import { useStore } from '../../context/StoreContext'
 import { formatRecipeText } from '../../domain/formatRecipeText'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { useIngredientFormatter } from '../../hooks/useIngredientFormatter'
+import { usePushScreen } from '../../hooks/usePushScreen'
 import { createStyles } from '../../style/createStyles'
 import { StatusBarScrim } from './StatusBarScrim'
 
@@ -19,6 +20,7 @@ import { StatusBarScrim } from './StatusBarScrim'
 export const RecipeToolbar = observer(function RecipeToolbar({ recipe, servings, isOverCover }) {
   const styles = useStyles()
   const navigation = useNavigation()
+  const pushScreen = usePushScreen()
   const insets = useSafeAreaInsets()
   const { images, recipes, services } = useStore()
   const attemptWrite = useAttemptWrite()
@@ -56,7 +58,7 @@ export const RecipeToolbar = observer(function RecipeToolbar({ recipe, servings,
         icon='pencil-outline'
         label='Edit'
         backgroundColor={backgroundColor}
-        onPress={() => navigation.push('Editor', { recipeId: recipe.id })}
+        onPress={() => pushScreen('Editor', { recipeId: recipe.id })}
       />
       <IconButton
         icon='dots-vertical'

@@ -18,7 +18,7 @@ export function ServingsStepper({ servings, onChange }) {
         disabled={servings <= MIN_SERVINGS}
         onPress={() => onChange(servings - 1)}
       />
-      <Text variant='captionBold' aria-live='polite' style={styles.count}>
+      <Text variant='captionBold' accessibilityLiveRegion='polite' style={styles.count}>
         {formatCount(servings, 'serving')}
       </Text>
       <IconButton

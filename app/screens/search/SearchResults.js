@@ -1,18 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useEffect, useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { List } from '../../components/core/List'
+import { HeaderRow } from '../../components/core/HeaderRow'
 import { Button } from '../../components/core/Button'
 import { EmptyState } from '../../components/core/EmptyState'
+import { List } from '../../components/core/List'
 import { Text } from '../../components/core/Text'
 import { AddRecipeButtons } from '../../components/recipe/AddRecipeButtons'
 import { RecipeRow } from '../../components/recipe/RecipeRow'
 import { useStore } from '../../context/StoreContext'
 import { formatCount } from '../../domain/formatCount'
 import { useTabBarInset } from '../../hooks/useTabBarInset'
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../style/tokens'
+import { SCREEN_MARGIN } from '../../style/tokens'
 import { SORT_TITLES } from './SortButton'
 
 export const SearchResults = observer(function SearchResults({ query, onOpenRecipe }) {
@@ -34,12 +35,18 @@ export const SearchResults = observer(function SearchResults({ query, onOpenReci
   }
 
   const header = (
-    <View style={styles.header}>
-      <Text variant='caption' color='textMuted' aria-live='polite' maxFontSizeMultiplier={1.4} style={styles.count}>
+    <HeaderRow style={styles.header}>
+      <Text
+        variant='caption'
+        color='textMuted'
+        accessibilityLiveRegion='polite'
+        maxFontSizeMultiplier={1.4}
+        style={styles.count}
+      >
         {formatCount(matches.length, 'recipe')} · {query.trim() ? 'Best match first' : SORT_TITLES[sortOrder]}
       </Text>
       {hasFilters && <Button variant='link' title='Clear filters' onPress={() => search.clearFilters()} />}
-    </View>
+    </HeaderRow>
   )
 
   return (
@@ -82,15 +89,6 @@ const NoResults = observer(function NoResults() {
 })
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    paddingHorizontal: SCREEN_MARGIN,
-  },
+  header: { paddingHorizontal: SCREEN_MARGIN },
   count: { flexShrink: 1 },
 })

@@ -3,9 +3,9 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
+import { GroupTitle } from '../../components/core/GroupTitle'
 import { IconButton } from '../../components/core/IconButton'
 import { ListRow } from '../../components/core/ListRow'
-import { Text } from '../../components/core/Text'
 import { useStore } from '../../context/StoreContext'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { useTabBarInset } from '../../hooks/useTabBarInset'
@@ -23,7 +23,7 @@ export const SearchSuggestions = observer(function SearchSuggestions({ onSelectQ
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      {history.queries.length > 0 && <GroupTitle>Recent searches</GroupTitle>}
+      {history.queries.length > 0 && <GroupTitle style={styles.groupTitle}>Recent searches</GroupTitle>}
       {history.queries.map(query => (
         <View key={query} style={styles.historyRow}>
           <ListRow icon='history' title={query} style={styles.historyQuery} onPress={() => onSelectQuery(query)} />
@@ -36,7 +36,7 @@ export const SearchSuggestions = observer(function SearchSuggestions({ onSelectQ
           />
         </View>
       ))}
-      {suggestedSummaries.length > 0 && <GroupTitle>Your recipes</GroupTitle>}
+      {suggestedSummaries.length > 0 && <GroupTitle style={styles.groupTitle}>Your recipes</GroupTitle>}
       {suggestedSummaries.map(({ id, title }) => (
         <ListRow
           key={id}
@@ -48,14 +48,6 @@ export const SearchSuggestions = observer(function SearchSuggestions({ onSelectQ
     </KeyboardAwareScrollView>
   )
 })
-
-function GroupTitle({ children }) {
-  return (
-    <Text variant='overline' color='textMuted' role='heading' style={styles.groupTitle}>
-      {children}
-    </Text>
-  )
-}
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN },

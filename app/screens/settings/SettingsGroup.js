@@ -1,9 +1,9 @@
 import { Children, Fragment } from 'react'
 import { View } from 'react-native'
 
+import { GroupTitle } from '../../components/core/GroupTitle'
 import { Icon } from '../../components/core/Icon'
 import { ListRow } from '../../components/core/ListRow'
-import { Text } from '../../components/core/Text'
 import { createStyles } from '../../style/createStyles'
 import { RADIUS, SCREEN_MARGIN } from '../../style/tokens'
 
@@ -12,9 +12,7 @@ export function SettingsGroup({ title, children }) {
   const styles = useStyles()
   return (
     <View style={styles.group}>
-      <Text variant='overline' color='textMuted' role='heading'>
-        {title}
-      </Text>
+      <GroupTitle>{title}</GroupTitle>
       <View style={styles.card}>
         {Children.map(children, (row, index) => (
           <Fragment>

@@ -1,7 +1,8 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { ConfirmDialog } from '../../components/core/ConfirmDialog'
+import { ConfirmButtons } from '../../components/core/ConfirmButtons'
+import { Dialog } from '../../components/core/Dialog'
 import { InlineMessage } from '../../components/core/InlineMessage'
 import { TextField } from '../../components/core/TextField'
 import { useStore } from '../../context/StoreContext'
@@ -11,6 +12,14 @@ import { SAVE_ERROR_MESSAGE } from '../../store/attemptWrite'
 import { createAmountInputs, parseAmountInputs } from '../../store/shopping/amountInputs'
 
 export function AmountDialog({ row, onClose }) {
+  return (
+    <Dialog isOpen title='Change amount' message={`On your list: ${formatRow(row).text}`} onClose={onClose}>
+      <AmountForm row={row} onClose={onClose} />
+    </Dialog>
+  )
+}
+
+function AmountForm({ row, onClose }) {
   const { shopping } = useStore()
   const attemptWrite = useAttemptWrite()
   const [inputs, setInputs] = useState(() => createAmountInputs(row.amount))
@@ -38,14 +47,7 @@ export function AmountDialog({ row, onClose }) {
   })
 
   return (
-    <ConfirmDialog
-      isOpen
-      title='Change amount'
-      message={`On your list: ${formatRow(row).text}`}
-      confirmTitle='Save'
-      onConfirm={saveAmount}
-      onClose={onClose}
-    >
+    <>
       <View style={styles.fields}>
         <TextField
           label='Quantity'
@@ -57,7 +59,8 @@ export function AmountDialog({ row, onClose }) {
         <TextField label='Unit' placeholder='None' {...getFieldProps('unit')} />
       </View>
       {error && <InlineMessage tone='error'>{error}</InlineMessage>}
-    </ConfirmDialog>
+      <ConfirmButtons onConfirm={saveAmount} onCancel={onClose} />
+    </>
   )
 }
 

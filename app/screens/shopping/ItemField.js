@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '../../components/core/Button'
 import { Chip } from '../../components/core/Chip'
+import { ChipRow } from '../../components/core/ChipRow'
 import { Illustration } from '../../components/core/Illustration'
 import { TextField } from '../../components/core/TextField'
 import { useStore } from '../../context/StoreContext'
@@ -63,8 +64,6 @@ export const ItemField = observer(function ItemField() {
         autoCapitalize='none'
         returnKeyType='done'
         submitBehavior='submit'
-        // react-native-web reads only this older form of `submitBehavior`.
-        blurOnSubmit={false}
         value={text}
         error={error}
         trailing={
@@ -76,12 +75,7 @@ export const ItemField = observer(function ItemField() {
         onBlur={() => setConfirmation(null)}
       />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps='always'
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
+        <ChipRow contentContainerStyle={styles.chips}>
           {suggestions.map(({ ingredient, label, text: line }) => (
             <Chip
               key={ingredient.id}
@@ -91,7 +85,7 @@ export const ItemField = observer(function ItemField() {
               onPress={() => addItems(line)}
             />
           ))}
-        </ScrollView>
+        </ChipRow>
       )}
     </View>
   )
@@ -101,5 +95,5 @@ const styles = StyleSheet.create({
   container: { gap: 6, paddingTop: 4, paddingBottom: 6 },
   field: { marginHorizontal: SCREEN_MARGIN },
   addButton: { paddingHorizontal: 14 },
-  chips: { gap: 6, paddingVertical: 4, paddingHorizontal: SCREEN_MARGIN },
+  chips: { gap: 6 },
 })

@@ -18,7 +18,7 @@ export const RowActions = observer(function RowActions({ row: pressedRow, view, 
   const { recipes, shopping } = useStore()
   const attemptWrite = useAttemptWrite()
   const removeRows = useRemoveRows()
-  // A row that was just unchecked can merge with its twin while the menu is open.
+  // A row that was just unchecked can merge with an equal row while the menu is open.
   const currentRow = shopping.checklist.rows.find(({ id }) => id === pressedRow.id)
   const row = currentRow ?? pressedRow
   const openView = currentRow ? view : null

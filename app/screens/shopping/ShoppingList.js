@@ -2,25 +2,23 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useRef } from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, { LinearTransition } from 'react-native-reanimated'
+import Animated from 'react-native-reanimated'
 
 import { Button } from '../../components/core/Button'
 import { EmptyState } from '../../components/core/EmptyState'
 import { Text } from '../../components/core/Text'
 import { useStore } from '../../context/StoreContext'
 import { useTabBarInset } from '../../hooks/useTabBarInset'
-import { MOTION_DURATION_MS, SCREEN_MARGIN } from '../../style/tokens'
+import { ROW_TRANSITION } from '../../style/motion'
+import { SCREEN_MARGIN } from '../../style/tokens'
 import { GroupHeader } from './GroupHeader'
 import { ShoppingRow } from './ShoppingRow'
 
-// It follows the system's reduced-motion setting by default.
-const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS)
 const INITIAL_ENTRY_COUNT = 14
 const RENDERED_VIEWPORT_COUNT = 7
 
 const getEntryKey = entry => entry.id ?? entry.shoppingCategory
 
-/** A FlatList, because a recycling list would also animate the cells that it reuses while scrolling. */
 export const ShoppingList = observer(function ShoppingList({ extraBottomInset, onEditRow }) {
   const { checklist } = useStore().shopping
   const bottomInset = useTabBarInset()

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite'
 import { AccessibilityInfo, ScrollView } from 'react-native'
-import Animated, { LinearTransition } from 'react-native-reanimated'
+import Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '../../components/core/Button'
-import { IconButton } from '../../components/core/IconButton'
 import { Illustration } from '../../components/core/Illustration'
+import { MoveButtons } from '../../components/core/MoveButtons'
 import { Screen } from '../../components/core/Screen'
 import { ScreenHeader } from '../../components/core/ScreenHeader'
 import { Text } from '../../components/core/Text'
@@ -15,9 +15,8 @@ import { getShoppingCategoryIllustrationId } from '../../domain/recipeCover'
 import { formatShoppingCategory, SHOPPING_CATEGORIES } from '../../domain/shoppingCategories'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
 import { createStyles } from '../../style/createStyles'
-import { CONTROL_HEIGHT, MOTION_DURATION_MS, SCREEN_MARGIN } from '../../style/tokens'
-
-const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS)
+import { ROW_TRANSITION } from '../../style/motion'
+import { CONTROL_HEIGHT, SCREEN_MARGIN } from '../../style/tokens'
 
 export const ShoppingOrderScreen = observer(function ShoppingOrderScreen() {
   const styles = useStyles()
@@ -47,19 +46,11 @@ export const ShoppingOrderScreen = observer(function ShoppingOrderScreen() {
               <Text maxFontSizeMultiplier={1.6} style={styles.name}>
                 {name}
               </Text>
-              <IconButton
-                icon='arrow-up'
-                size={20}
-                label={`Move ${name} up`}
-                disabled={index === 0}
-                onPress={() => moveCategory(index, index - 1)}
-              />
-              <IconButton
-                icon='arrow-down'
-                size={20}
-                label={`Move ${name} down`}
-                disabled={index === categoryOrder.length - 1}
-                onPress={() => moveCategory(index, index + 1)}
+              <MoveButtons
+                label={name}
+                index={index}
+                itemCount={categoryOrder.length}
+                onMove={offset => moveCategory(index, index + offset)}
               />
             </Animated.View>
           )

@@ -29,7 +29,7 @@ export const WebImportScreen = observer(function WebImportScreen({ navigation, r
   const scrollViewRef = useRef(null)
   const text = typedText ?? clipboardLink ?? ''
   const { status, jobId } = webImport.state
-  const paste = usePaste(pastedText => changeText(findShortLink(pastedText) ?? pastedText))
+  const pasteLink = usePaste(pastedText => changeText(findShortLink(pastedText) ?? pastedText))
 
   useEffect(() => {
     if (initialLink) attemptWrite(() => webImport.start(initialLink))
@@ -75,7 +75,7 @@ export const WebImportScreen = observer(function WebImportScreen({ navigation, r
             error={status === 'invalid' && INVALID_LINK_MESSAGE}
             isLocked={status === 'loading'}
             onChangeText={changeText}
-            onPaste={paste}
+            onPaste={pasteLink}
             onSubmitEditing={() => startImport()}
           />
           {text === clipboardLink && (

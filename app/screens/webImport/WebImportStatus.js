@@ -6,14 +6,17 @@ import { Text } from '../../components/core/Text'
 import { RecipeRow } from '../../components/recipe/RecipeRow'
 import { useStore } from '../../context/StoreContext'
 import { getLinkHost } from '../../domain/links'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { SCREEN_MARGIN } from '../../style/tokens'
 import { describeFailure } from './describeFailure'
 
+const DUPLICATE_MESSAGE = 'Already in your recipes'
 const STAGE_MESSAGES = { page: 'Fetching the recipe…', photo: 'Fetching its photo…' }
 
 /** What the screen shows below the link for each `state` of a WebImport. */
 export function WebImportStatus({ state, onOpenRecipe }) {
   const { recipes } = useStore()
+  useAnnouncement(state.status === 'duplicate' ? DUPLICATE_MESSAGE : null)
   switch (state.status) {
     case 'loading':
       return (
@@ -36,7 +39,7 @@ export function WebImportStatus({ state, onOpenRecipe }) {
       return (
         <View style={styles.duplicate}>
           <Text variant='heading' role='alert' style={styles.duplicateTitle}>
-            Already in your recipes
+            {DUPLICATE_MESSAGE}
           </Text>
           {summary && <RecipeRow summary={summary} onOpen={onOpenRecipe} />}
         </View>
@@ -53,10 +56,12 @@ export function WebImportStatus({ state, onOpenRecipe }) {
 }
 
 function Notice({ role, message, hint }) {
+  useAnnouncement(message)
+
   return (
     <View style={styles.notice}>
       {message && (
-        <Text role={role} aria-live='polite' style={styles.text}>
+        <Text role={role} style={styles.text}>
           {message}
         </Text>
       )}

@@ -1,5 +1,5 @@
-import { useServices } from '../../../context/StoreContext'
 import { getLinkHost } from '../../../domain/links'
+import { useOpenLink } from '../../../hooks/useOpenLink'
 import { PhotoSource } from './PhotoSource'
 import { SourceCard } from './SourceCard'
 
@@ -9,15 +9,14 @@ export function ImportSource({ job, onDraft }) {
 }
 
 function WebSource({ job }) {
-  const { device, showToast } = useServices()
-  const openPage = () => device.openUrl(job.inputUri).catch(() => showToast({ text: "Couldn't open the browser" }))
+  const openLink = useOpenLink()
   return (
     <SourceCard
       job={job}
       role='link'
       title={`Read from ${getLinkHost(job.inputUri)}`}
       subtitle='Tap to compare in your browser'
-      onPress={openPage}
+      onPress={() => openLink(job.inputUri)}
     />
   )
 }
