@@ -1,6 +1,7 @@
 import { isFactLabel, isFactValue } from '../text/factLabels'
-import { CONNECTIVES, countWords, NUTRIENT_WORDS, splitWords } from '../text/vocabulary'
-import { getOverlap, getWidth } from './geometry/boxes'
+import { getHeaderKind } from '../text/headers'
+import { CONNECTIVES, hasAnyWord, NUTRIENT_WORDS, splitWords, TIME_UNITS } from '../text/vocabulary'
+import { findMinimum, getOverlap, getWidth } from './geometry/boxes'
 import { findBoxBeside, findBoxesAbove, findBoxesBelow } from './geometry/neighbors'
 
 const MAX_VALUE_GAP_EM = 35
@@ -9,6 +10,7 @@ const MAX_ROW_OFFSET_EM = 1
 const MAX_NUTRIENT_DISTANCE_EM = 4
 // These are also ingredients, so they are labels only near other nutrients.
 const AMBIGUOUS_LABEL_PATTERN = /^(?:salt|sugars?|sel|sucres?|sal|sale|salz|zucker|zout|suikers?)\b/i
+const REFERENCE_HEADER_PATTERN = /^(?:per|pour|pro|por) 100 ?(?:g|ml)$/i
 const YIELD_LABEL_PATTERN = /^(?:serv|yield|makes)/i
 const YIELD_VALUE_PATTERN = /^\d+ \p{L}+$/u
 
@@ -22,7 +24,7 @@ function findCellTexts(box, boxes) {
     const isBelowLabel = findBoxesAbove(boxes, box).some(other => isFactLabel(other.text))
     return isBelowLabel ? box.text.match(VALUE_CELL_PATTERN) : []
   }
-  const isRowOfLabels = isFactLabel(box.text) && countWords(splitWords(box.text), CONNECTIVES) === 0
+  const isRowOfLabels = isFactLabel(box.text) && !hasAnyWord(splitWords(box.text), CONNECTIVES)
   return isRowOfLabels && findBoxesBelow(boxes, box).some(other => isFactValue(other.text))
     ? box.text.match(LABEL_CELL_PATTERN)
     : []
@@ -42,10 +44,20 @@ function splitTableRow(box, boxes) {
   }))
 }
 
+/** Drops the "per 100 g" column of a nutrition table, so that each label is paired with its amount per serving. */
+function removeReferenceColumn(boxes) {
+  const header = boxes.find(box => REFERENCE_HEADER_PATTERN.test(box.text))
+  const nextHeader = header && findBoxBeside(boxes, header, 1, MAX_ROW_OFFSET_EM)
+  if (!nextHeader) return boxes
+
+  const isReferenceValue = box => box.y >= header.y && getOverlap(box, header) > 0 && isFactValue(box.text)
+  return boxes.filter(box => box !== header && box !== nextHeader && !isReferenceValue(box))
+}
+
 function findLabels(boxes) {
-  const labels = boxes.filter(box => isFactLabel(box.text))
+  const labels = boxes.filter(box => isFactLabel(box.text) && getHeaderKind(box.text) !== 'nutrition')
   const isAmbiguous = box => AMBIGUOUS_LABEL_PATTERN.test(box.text)
-  const nutrients = labels.filter(box => countWords(splitWords(box.text), NUTRIENT_WORDS) > 0 && !isAmbiguous(box))
+  const nutrients = labels.filter(box => hasAnyWord(splitWords(box.text), NUTRIENT_WORDS) && !isAmbiguous(box))
   const isNearNutrient = box =>
     nutrients.some(nutrient => Math.abs(nutrient.y - box.y) < MAX_NUTRIENT_DISTANCE_EM * box.em)
   return labels.filter(box => !isAmbiguous(box) || isNearNutrient(box))
@@ -56,8 +68,13 @@ function findValue(boxes, label, usedBoxes) {
   const isNear = rightBox && -getOverlap(rightBox, label) < MAX_VALUE_GAP_EM * label.em
   if (isNear && YIELD_LABEL_PATTERN.test(label.text) && YIELD_VALUE_PATTERN.test(rightBox.text)) return rightBox
 
-  const candidates = [...(isNear ? [rightBox] : []), ...findBoxesBelow(boxes, label), ...findBoxesAbove(boxes, label)]
-  return candidates.find(box => isFactValue(box.text) && !usedBoxes.has(box))
+  // Where the number of servings was not recognized, its label must not take the time next to it.
+  const isMismatch = box => YIELD_LABEL_PATTERN.test(label.text) && hasAnyWord(splitWords(box.text), TIME_UNITS)
+  const isFreeValue = box => isFactValue(box.text) && !usedBoxes.has(box) && !isMismatch(box)
+  if (isNear && isFreeValue(rightBox)) return rightBox
+
+  const stackedValues = [...findBoxesBelow(boxes, label), ...findBoxesAbove(boxes, label)].filter(isFreeValue)
+  return findMinimum(stackedValues, box => Math.abs(box.y - label.y))
 }
 
 function joinPair(label, value) {
@@ -68,7 +85,7 @@ function joinPair(label, value) {
 
 /** Joins each label of a time, servings or nutrition table to the value beside, below or above it. */
 export function joinFactTables(lineBoxes) {
-  const boxes = lineBoxes.flatMap(box => splitTableRow(box, lineBoxes))
+  const boxes = removeReferenceColumn(lineBoxes.flatMap(box => splitTableRow(box, lineBoxes)))
   const textsByLabel = new Map()
   const usedBoxes = new Set()
   for (const label of findLabels(boxes)) {

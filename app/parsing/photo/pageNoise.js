@@ -27,7 +27,7 @@ export function isRunningHead(text) {
   const startsRecipeLine =
     [VERBS, FACT_LABEL_WORDS, NUTRIENT_WORDS, TIME_UNITS].some(wordSet => wordSet.has(firstWord)) ||
     parseUnit(firstWord)
-  return !startsRecipeLine && firstWord !== 'step' && !words.some(isFoodWord)
+  return !startsRecipeLine && firstWord !== 'step' && (text.includes('|') || !words.some(isFoodWord))
 }
 
 export function removeRunningHeads(boxes) {

@@ -3,8 +3,10 @@ import { getHeaderKind } from '../text/headers'
 import { joinWrappedText } from '../text/sequences'
 import { CONNECTIVES, isFoodWord, splitWords, VERBS } from '../text/vocabulary'
 import { findBoxesInRange, getOverlap, sortTopDown } from './geometry/boxes'
+import { findMarkedBox } from './geometry/fragments'
 import { findBoxBeside } from './geometry/neighbors'
 import { repairCharacters } from './repairCharacters'
+import { joinUnitCells } from './unitCells'
 
 const MAX_CELL_LENGTH = 20
 const MAX_CELL_PITCH_EM = 12
@@ -60,8 +62,10 @@ function findRows(column, textBoxes) {
       .filter(({ cell, name }) => isName(name, cell))
   const countFoods = rows => rows.filter(({ name }) => splitWords(name.text).some(isFoodWord)).length
   const [leftRows, rightRows] = [findSide(-1), findSide(1)]
-  const rows = countFoods(leftRows) > countFoods(rightRows) ? leftRows : rightRows
   const isNumbering = column.every((cell, index) => Number(cell.text) > Number(column[index - 1]?.text ?? 0))
+  // Step numbers stand closer to their steps than to the ingredients on their other side.
+  const precedesText = isNumbering && column.every(cell => findMarkedBox(textBoxes, cell))
+  const rows = !precedesText && countFoods(leftRows) > countFoods(rightRows) ? leftRows : rightRows
   const minRowCount = isNumbering && column.length > 2 ? column.length : column.length / 2
   return rows.length >= Math.max(MIN_CELL_COUNT, minRowCount) && countFoods(rows) > 0 ? rows : []
 }
@@ -104,7 +108,8 @@ function joinNameLines(first, second) {
 }
 
 /** Removes the quantity columns of ingredient tables, and gives each name its `amountCell` (null when empty). */
-export function joinQuantityTables(boxes) {
+export function joinQuantityTables(lineBoxes) {
+  const boxes = joinUnitCells(lineBoxes)
   const cells = new Set(boxes.filter(isCell))
   const textBoxes = boxes.filter(box => !cells.has(box))
   const replacements = new Map()

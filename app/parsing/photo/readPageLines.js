@@ -1,5 +1,4 @@
 import { getHeaderKind } from '../text/headers'
-
 import { readTextLines } from '../text/readTextLines'
 import { MIN_HEADING_FONT_SCALE } from '../text/roleEvidence'
 import { joinFactTables } from './factTables'
@@ -47,7 +46,7 @@ function readUnframedLines(texts) {
   return readTextLines(texts.filter((text, index) => !(isAtEdge(index) && isRunningHead(text))).join('\n'))
 }
 
-/** Turns a recognized `page` into source lines (see ../text/createLine.js) in reading order. */
+/** Turns a recognized `page` into source lines (see ../text/createLines.js) in reading order. */
 export function readPageLines(page, pageIndex) {
   if (isReceipt(page.lines)) return []
 

@@ -1,7 +1,7 @@
-import { pluralizeWord } from '../../domain/inflection'
+import { pluralizeWord, singularizeWord } from '../../domain/inflection'
 import { parseIngredientLine } from '../ingredient/parseIngredientLine'
 import { parseUnit } from '../ingredient/parseUnit'
-import { countWords, isFoodWord, SIZES, splitWords, STAPLES } from '../text/vocabulary'
+import { CONNECTIVES, hasAnyWord, isFoodWord, splitWords, STAPLES } from '../text/vocabulary'
 
 const REPAIRED = 'amount-repaired'
 const DOUBTFUL = 'amount-doubtful'
@@ -20,6 +20,7 @@ const insertSlash = digits => `${digits[0]}/${digits[1]}`
 const AMOUNT_REPAIRS = [
   [/^[IL|!](?= \p{L})/u, '1', REPAIRED],
   [/^(\d)([123]\/[2348])(?!\d)/, '$1 $2', REPAIRED],
+  [/^(\d) ?[¥VY]([2348])(?= \p{L})/u, '$1 1/$2', REPAIRED],
   [/^\/(?=[2348] ?\p{L})/u, '1/', REPAIRED],
   [new RegExp(`^${SLASHLESS_FRACTION}(?= ?${FRACTIONAL_UNIT})`, 'i'), insertSlash, REPAIRED],
   [
@@ -48,39 +49,39 @@ const MAX_PLAUSIBLE_COUNT = 50
 const SINGULAR_AFTER_PLURAL_PATTERN = /^(?:[24]|\d\d) ?(?:cup|teaspoon|tablespoon|pound) /i
 const PLURAL_AFTER_ONE_PATTERN = /^1 ?(?:cups|teaspoons|tablespoons|pounds|ounces)\b/i
 const MALFORMED_NUMBER_PATTERN = /^\d \d \p{L}|^0\d/u
+const IMPLAUSIBLE_PATTERNS = [SINGULAR_AFTER_PLURAL_PATTERN, PLURAL_AFTER_ONE_PATTERN, MALFORMED_NUMBER_PATTERN]
 const MISREAD_MEASURE_PATTERN = new RegExp(` (?:${FRACTION_SHAPE}|y) ?${FRACTIONAL_UNITS}`)
-const MIN_DISAGREEING_COUNT = 4
+
+function isCountable(word = '') {
+  const noun = singularizeWord(word)
+  return isFoodWord(noun) && pluralizeWord(noun) !== noun
+}
 
 function disagreesWithCount(name, quantity) {
   const words = splitWords(name ?? '')
-  if (quantity < MIN_DISAGREEING_COUNT || words.length === 0 || words.some(word => word.endsWith('s'))) return false
+  if (quantity < 2 || words.length === 0 || words.some(word => word.endsWith('s'))) return false
 
-  const isCountableFood = words.length <= 2 && isFoodWord(words.at(-1)) && pluralizeWord(words.at(-1)) !== words.at(-1)
-  return isCountableFood || SLASHLESS_FRACTIONS.includes(String(quantity))
+  return (words.length <= 2 && isCountable(words.at(-1))) || SLASHLESS_FRACTIONS.includes(String(quantity))
 }
 
 function isImplausible(text, { quantity, unit, name }) {
   if (quantity === 0 || quantity > (MAX_PLAUSIBLE_QUANTITIES[unit] ?? MAX_PLAUSIBLE_COUNT)) return true
-  if (
-    [SINGULAR_AFTER_PLURAL_PATTERN, PLURAL_AFTER_ONE_PATTERN, MALFORMED_NUMBER_PATTERN].some(pattern =>
-      pattern.test(text),
-    )
-  )
-    return true
-  return !unit && disagreesWithCount(name, quantity)
+  return IMPLAUSIBLE_PATTERNS.some(pattern => pattern.test(text)) || (!unit && disagreesWithCount(name, quantity))
 }
 
 function isAmountLost(row) {
   const words = splitWords(row.text)
-  const unit = parseUnit(words[0] ?? '') ?? (isFoodWord(words[0] ?? '') ? null : parseUnit(words[1] ?? ''))
+  const [firstWord = '', secondWord = ''] = words
+  const unit = parseUnit(firstWord) ?? (isFoodWord(firstWord) ? null : parseUnit(secondWord))
   if (unit && words.length > 1) return !SELF_COUNTING_UNITS.has(unit)
   if (MISREAD_MEASURE_PATTERN.test(row.text)) return true
-  if (countWords(words, STAPLES) > 0) return false
+  if (hasAnyWord(words, STAPLES)) return false
 
   const startsWithStrayMark = /^\S{1,2} /.test(row.text) && !/^an? /i.test(row.text) && words.some(isFoodWord)
-  return (
-    row.isTableRow || startsWithStrayMark || (SIZES.has(words[0]) && !words.includes('of') && /^\p{Ll}/u.test(row.text))
-  )
+  // Recognition misses lone digits, which leaves "onions, chopped" of "2 onions, chopped".
+  const nameWords = splitWords(row.text.split(',')[0])
+  const isUncounted = /^\p{Ll}/u.test(row.text) && !hasAnyWord(nameWords, CONNECTIVES) && isCountable(nameWords.at(-1))
+  return row.isTableRow || startsWithStrayMark || isUncounted
 }
 
 function getWarningCode(row, text, ingredient) {

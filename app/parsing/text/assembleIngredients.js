@@ -1,7 +1,7 @@
-import { hasMarker, startsBlock } from './createLine'
+import { hasMarker, startsBlock } from './linePredicates'
 import { sumEvidence } from './evidence'
 import { joinWrappedText, splitIntoRuns } from './sequences'
-import { CONNECTIVES, isCompoundFood, isFoodWord, REMARKS, STAPLES } from './vocabulary'
+import { CONNECTIVES, hasAnyWord, isCompoundFood, isFoodWord, REMARKS, STAPLES } from './vocabulary'
 
 const MIN_INDENT_EM = 0.45
 const MAX_ROW_LINE_COUNT = 6
@@ -65,7 +65,9 @@ const WRAP_EVIDENCE = [
   [
     2.5,
     (line, row) =>
-      line.followsFullLine && !line.startsWithAmount && isCompoundFood(row.at(-1).words.at(-1), line.words[0]),
+      (line.followsFullLine || line.isTight) &&
+      !line.startsWithAmount &&
+      isCompoundFood(row.at(-1).words.at(-1), line.words[0]),
   ],
   [4, (line, row) => line.followsFullLine && TRAILING_AMOUNT_PATTERN.test(row.at(-1).text)],
   [3, line => /^\([^()]*\)$/.test(line.text)],
@@ -89,7 +91,7 @@ function isPlainHeading(row, nextLine, list) {
   const [line] = row
   const isSetApart = line.breakBefore === 'paragraph' && line.startsUppercase && !nextLine.breakBefore && !list.isSpaced
   const isOutsideList = list.isBulleted && nextLine.hasBullet && (line.breakBefore || line === list.firstLine)
-  const readsAsIngredient = line.startsWithUnit || line.words.some(word => STAPLES.has(word) || REMARKS.has(word))
+  const readsAsIngredient = line.startsWithUnit || hasAnyWord(line.words, STAPLES) || hasAnyWord(line.words, REMARKS)
   const isShort = row.length === 1 && line.words.length <= MAX_SUBHEADING_WORD_COUNT
   return (isSetApart || isOutsideList) && isShort && !readsAsIngredient && nextLine.startsWithAmount
 }

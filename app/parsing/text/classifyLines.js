@@ -1,9 +1,8 @@
-import { continuesSentence, hasMarker, startsBlock } from './createLine'
+import { continuesSentence, hasMarker, isMeasured, startsBlock } from './linePredicates'
 import { sumEvidence } from './evidence'
-import { EVIDENCE_BY_ROLE, MIN_HEADING_FONT_SCALE } from './roleEvidence'
+import { EVIDENCE_BY_ROLE, MAX_HEADING_WORD_COUNT, MIN_HEADING_FONT_SCALE } from './roleEvidence'
 
 const ROLES = Object.keys(EVIDENCE_BY_ROLE)
-const MAX_HEADING_WORD_COUNT = 10
 
 // The evidence that it takes to change role from one line to the next.
 const SWITCH_COSTS = { afterHeader: 0, betweenBlocks: 1, betweenParagraphs: 2, betweenLines: 3, withinSentence: 7 }
@@ -33,7 +32,7 @@ function isShortPhrase(line) {
 
 /** A recipe's heading is a short line that only servings and times separate from an ingredients header. */
 function isRecipeHeading(line, index, lines) {
-  if (!isShortPhrase(line) || (line.role && line.section !== 'notes')) return false
+  if (!isShortPhrase(line) || (line.role && line.role !== 'note')) return false
 
   let nextIndex = index + 1
   while (lines[nextIndex]?.role === 'facts') nextIndex++
@@ -57,10 +56,12 @@ function extendPaths(paths, line, switchCost) {
  */
 export function classifyLines(markedLines) {
   const firstLine = markedLines.find(line => line.role !== 'clutter')
+  const firstAmountIndex = markedLines.findIndex(line => !line.role && isMeasured(line))
   const lines = markedLines.map((line, index) => ({
     ...line,
     ...(isRecipeHeading(line, index, markedLines) && { role: 'other', isRecipeHeading: true }),
     isFirst: line === firstLine,
+    precedesAmounts: index < firstAmountIndex,
     precedesFacts:
       isShortPhrase(line) && markedLines[index + 1]?.role === 'facts' && !startsBlock(markedLines[index + 1]),
   }))

@@ -1,10 +1,13 @@
 import { parseNutrition } from '../facts/nutrition'
 import { parseRecipeFacts } from '../facts/recipeFacts'
+import { findServings } from '../facts/servings'
 import { isFactLabel } from './factLabels'
+import { splitIntoRuns } from './sequences'
 import {
   CONNECTIVES,
   countWords,
   FACT_LABEL_WORDS,
+  hasAnyWord,
   isFoodWord,
   NUTRIENT_WORDS,
   splitWords,
@@ -17,6 +20,9 @@ const MAX_OTHER_WORD_COUNT = 2
 const MAX_ENERGY_LINE_WORD_COUNT = 9
 const MIN_NUTRIENT_WORD_RATIO = 0.5
 const NUTRITION_FILLER_WORDS = new Set(['g', 'mg', 'kj', 'per', 'serving', 'total', 'which'])
+// "Serve 2 tacos each" states no servings.
+const SERVE_VERB_PATTERN = /\bserve\b/gi
+const PER_SERVING_PATTERN = /\bper (?:serving|portion):? \d/i
 const COLON_LABEL_PATTERN = /(\p{L}+) ?: ?(?=(?:\p{L}+\.? )?\p{N})/gu
 
 const canStateFacts = line => line.text.length <= MAX_FACT_LINE_LENGTH && line.stepNumber === null
@@ -59,24 +65,50 @@ function getNutrientWordRatio(words) {
 /** "20 g fat" and "Salt 1 g" could be ingredients, so they count only when `followsNutrition`. */
 export function isNutritionLine(line, followsNutrition) {
   if (!canStateFacts(line)) return false
-  if (!followsNutrition && countWords(line.words, NUTRIENT_WORDS) === 0) return false
+  if (!followsNutrition && !hasAnyWord(line.words, NUTRIENT_WORDS)) return false
 
   const ratio = getNutrientWordRatio(line.words)
-  if (followsNutrition && ratio > MIN_NUTRIENT_WORD_RATIO && !line.headerKind) return true
+  const isWrapped = line.followsFullLine && !line.breakBefore && /\d ?m?g\b/.test(line.text)
+  if (followsNutrition && ratio > (isWrapped ? 0 : MIN_NUTRIENT_WORD_RATIO) && !line.headerKind) return true
 
   const nutrition = parseNutrition(line.text)
   const nutrientCount = Object.keys(nutrition).length
   if (nutrientCount === 0) return isFactLabel(line.text) && !line.hasFood && !line.startsLowercase && !line.hasBullet
-  if (nutrientCount > 1) return true
+  if (nutrientCount > 1 || PER_SERVING_PATTERN.test(line.text)) return true
   if (nutrition.kcal !== undefined)
     return !line.hasFood && !line.startsWithInstruction && line.words.length <= MAX_ENERGY_LINE_WORD_COUNT
-  return ratio === 1 && !line.startsWithAmount
+  return ratio === 1 && (!line.startsWithAmount || countWords(line.words, NUTRIENT_WORDS) > 1)
 }
 
-/** Returns the servings, times and `nutrition` that the lines `texts` state. */
-export function readFacts(texts) {
-  const { remainingText, ...facts } = parseRecipeFacts(texts.join(' | '))
+/** Returns whether a time wraps from `previousLine` to `line`: "Cook 12" and "mins", or "Cook" and "12 mins". */
+export function continuesFact(line, previousLine) {
+  if (!TIME_UNITS.has(line.words[0])) return false
+  if (/\d$/.test(previousLine.text)) return !line.startsWithAmount
+  return line.followsFullLine && FACT_LABEL_WORDS.has(previousLine.words.at(-1))
+}
+
+const statesFacts = line =>
+  ['facts', 'nutrition', 'header'].includes(line.role) || (line.role === 'other' && line.factCertainty)
+
+/** Older books end the method with "Serves 4.", and magazines start the introduction with "4 servings". */
+function findServingsInProse(lines) {
+  const texts = lines.filter(line => line.role === 'other' || line.role === 'step').map(line => line.text)
+  const proseText = texts.join(' ').replace(SERVE_VERB_PATTERN, '')
+  return findServings(proseText)[0]?.servings
+}
+
+/** Returns the servings, times and `nutrition` that the classified `lines` of one recipe state. */
+export function readFacts(lines) {
+  const factLines = lines.filter(statesFacts)
   // A label can end one line and its amount start the next.
-  const nutritionText = texts.map(text => (text.endsWith(':') ? `${text} ` : `${text} | `)).join('')
-  return { ...facts, nutrition: { ...parseNutrition(texts.join(' ')), ...parseNutrition(nutritionText) } }
+  const isWrapped = (line, previousLine) => previousLine.text.endsWith(':') || continuesFact(line, previousLine)
+  const statements = splitIntoRuns(factLines, (line, run) => !isWrapped(line, run.at(-1))).map(run =>
+    run.map(line => line.text).join(' '),
+  )
+  const { servings, prepMin, cookMin, restMin, totalMin } = parseRecipeFacts(statements.join(' | '))
+  return {
+    servings: servings ?? findServingsInProse(lines),
+    ...{ prepMin, cookMin, restMin, totalMin },
+    nutrition: { ...parseNutrition(statements.join(' ')), ...parseNutrition(statements.join(' | ')) },
+  }
 }

@@ -1,13 +1,8 @@
-import { continuesSentence, startsBlock } from './createLine'
+import { isListLine, startsParagraph } from './linePredicates'
 import { joinWrappedText, splitIntoRuns } from './sequences'
 
 const MIN_PARAGRAPH_WORD_COUNT = 5
 const MIN_SENTENCE_WORD_COUNT = 3
-
-function startsParagraph(line, previousLine) {
-  if (line.index !== previousLine.index + 1 || startsBlock(line)) return true
-  return !continuesSentence(line, previousLine) && (line.breakBefore !== null || !line.followsFullLine)
-}
 
 function isProse(lines) {
   const wordCount = lines.reduce((count, line) => count + line.words.length, 0)
@@ -19,7 +14,7 @@ function isProse(lines) {
 export function findDescription(lines, titleLines) {
   const startIndex = titleLines.at(-1)?.index ?? -1
   const laterLines = lines.filter(line => line.index > startIndex)
-  const endIndex = laterLines.find(line => line.role === 'ingredient' || line.role === 'step')?.index ?? Infinity
+  const endIndex = laterLines.find(isListLine)?.index ?? Infinity
   const introductionLines = laterLines.filter(
     line =>
       (line.index < endIndex || line.isIntroduction) &&

@@ -1,12 +1,18 @@
 import { isClutter } from './clutter'
-import { continuesSentence, hasMarker, startsBlock } from './createLine'
-import { getFactCertainty, isNutritionLine } from './factLines'
+import { continuesSentence, hasMarker, startsBlock } from './linePredicates'
+import { continuesFact, getFactCertainty, isNutritionLine } from './factLines'
 import { getHeaderKind } from './headers'
 
 const MIN_INSTRUCTION_WORD_COUNT = 5
 const INLINE_LABEL_PATTERN = /^(.{3,30}?)\s?(?::|\.?[—–]|\.-)/
 
-const startsInlineNote = line => getHeaderKind(INLINE_LABEL_PATTERN.exec(line.text)?.[1] ?? '') === 'notes'
+// A label in bold has no punctuation: "TIP Freeze in portions".
+const RUN_IN_LABEL_PATTERN = /^(\S{3,10}) [A-Z][a-z]+ [a-z]/
+
+const startsInlineNote = line =>
+  [INLINE_LABEL_PATTERN, RUN_IN_LABEL_PATTERN].some(
+    pattern => getHeaderKind(pattern.exec(line.text)?.[1] ?? '') === 'notes',
+  )
 
 function continuesParagraph(line, previousLine) {
   if (continuesSentence(line, previousLine)) return true
@@ -23,7 +29,8 @@ function getFixedRole(line, previousLine) {
     !startsBlock(line) && (previousLine?.role === 'nutrition' || previousLine?.section === 'nutrition')
   if (isNutritionLine(line, followsNutrition)) return 'nutrition'
   if (line.factCertainty === 'certain') return 'facts'
-  if (line.factCertainty && previousLine?.role === 'facts' && !startsBlock(line)) return 'facts'
+  if (previousLine?.role === 'facts' && !startsBlock(line) && (line.factCertainty || continuesFact(line, previousLine)))
+    return 'facts'
 
   const isWrapped = !startsBlock(line) && continuesSentence(line, previousLine)
   const continuesClutter = isWrapped && previousLine.role === 'clutter'
@@ -31,7 +38,8 @@ function getFixedRole(line, previousLine) {
 }
 
 function endsSection(line, previousLine, lastNumberedLine) {
-  if (previousLine.role === 'header') return false
+  // A list can start beside its header. Notes cannot, or they would hide a whole column.
+  if (previousLine.role === 'header') return previousLine.section === 'notes' && line.breakBefore === 'column'
   if (line.breakBefore === 'column') return true
   if (previousLine.section === 'ingredients') {
     const isSentence = line.startsWithInstruction && line.words.length >= MIN_INSTRUCTION_WORD_COUNT

@@ -3,7 +3,7 @@ const FONT_SCALE_BY_HEADING_LEVEL = { 1: 2, 2: 1.4 }
 const HEADING_PATTERN = /^(#{1,6})(?: |(?=\p{Lu}[^#]*$))/u
 // The title of front matter or of a form: "Title: Leek tart".
 const TITLE_LABEL_PATTERN = /^(?:title|recipe|recipe name|name) ?: ?(?=\S)/i
-const BOLD_LINE_PATTERN = /^(\*\*|__)[^*_]+\1:?$/
+const EMPHASIZED_LINE_PATTERN = /^(\*\*?|__?)[^*_ ][^*_]*\1:?$/
 const QUOTE_PATTERN = /^(?:> ?)+/
 const IMAGE_PATTERN = /!\[[^[\]]*\]\([^()]*\)/g
 const LINK_PATTERN = /\[([^[\]]*)\]\([^()]*\)/g
@@ -31,7 +31,7 @@ export function removeMarkdown(line) {
 export function describeMarkdownStyle(line) {
   const headingLevel = TITLE_LABEL_PATTERN.test(line) ? 1 : HEADING_PATTERN.exec(line)?.[1].length
   return {
-    isMarkdownHeading: Boolean(headingLevel) || BOLD_LINE_PATTERN.test(line),
+    isMarkdownHeading: Boolean(headingLevel) || EMPHASIZED_LINE_PATTERN.test(line),
     fontScale: FONT_SCALE_BY_HEADING_LEVEL[headingLevel] ?? 1,
   }
 }

@@ -2,10 +2,11 @@ import { createDraft } from '../createDraft'
 import { assembleIngredients } from './assembleIngredients'
 import { assembleSteps } from './assembleSteps'
 import { classifyLines } from './classifyLines'
-import { createLine } from './createLine'
+import { createLines } from './createLines'
 import { readFacts } from './factLines'
 import { findDescription } from './findDescription'
 import { findTitle } from './findTitle'
+import { hasRole, isMeasured, startsInstruction } from './linePredicates'
 import { markSections } from './markSections'
 import { selectLines } from './selectLines'
 import { splitInlineHeaders } from './splitInlineHeaders'
@@ -16,17 +17,12 @@ const MIN_INSTRUCTION_COUNT = 2
 
 const filterByRole = (lines, role) => lines.filter(line => line.role === role)
 
-const statesFacts = line =>
-  ['facts', 'nutrition', 'header'].includes(line.role) || (line.role === 'other' && line.factCertainty)
-
 /** Prose and receipts also mention foods and numbers, so a recipe needs a header or several unmistakable lines. */
 function isRecipe(lines) {
   const ingredientLines = filterByRole(lines, 'ingredient')
   const stepLines = filterByRole(lines, 'step')
-  const amountCount = ingredientLines.filter(
-    line => line.startsWithMeasure || (line.startsWithAmount && line.hasFood),
-  ).length
-  const instructionLines = stepLines.filter(line => line.startsWithInstruction && !line.startsLowercase)
+  const amountCount = ingredientLines.filter(isMeasured).length
+  const instructionLines = stepLines.filter(startsInstruction)
   const mentionsFood = lines.some(line => line.hasFood)
   return (
     ingredientLines.some(line => line.section === 'ingredients') ||
@@ -37,23 +33,16 @@ function isRecipe(lines) {
   )
 }
 
-const isComplete = lines => filterByRole(lines, 'ingredient').length > 0 && filterByRole(lines, 'step').length > 0
-
-function createLines(sourceLines) {
-  const hasMixedCase =
-    sourceLines.some(({ text }) => /\p{Lu}/u.test(text)) && sourceLines.some(({ text }) => /\p{Ll}/u.test(text))
-  return splitInlineHeaders(sourceLines).map((sourceLine, index) => createLine(sourceLine, index, hasMixedCase))
-}
+const isComplete = lines => filterByRole(lines, 'ingredient').some(isMeasured) && hasRole(lines, 'step')
 
 /**
- * Returns the draft of the first complete recipe in `sourceLines` (see createLine.js), or null.
+ * Returns the draft of the first complete recipe in `sourceLines` (see createLines.js), or null.
  * `readIngredient({ text, sourceText, isTableRow })` returns the amount, name, note and `warningCode` of a row.
  */
 export function parseRecipeLines(sourceLines, readIngredient) {
-  const classifiedLines = classifyLines(markSections(createLines(sourceLines)))
+  const classifiedLines = classifyLines(markSections(createLines(splitInlineHeaders(sourceLines))))
   const recipes = splitRecipes(classifiedLines).map(selectLines).filter(isRecipe)
-  const lines =
-    recipes.find(isComplete) ?? recipes.find(recipe => filterByRole(recipe, 'ingredient').length > 0) ?? recipes[0]
+  const lines = recipes.find(isComplete) ?? recipes.find(recipe => hasRole(recipe, 'ingredient')) ?? recipes[0]
   if (!lines) return null
 
   const ingredients = assembleIngredients(filterByRole(lines, 'ingredient'))
@@ -64,12 +53,9 @@ export function parseRecipeLines(sourceLines, readIngredient) {
   return createDraft({
     title: title?.text,
     description: findDescription(lines, title?.lines ?? []),
-    ...readFacts([...lines.filter(statesFacts).map(line => line.text), title?.factsText ?? '']),
-    hasAdditionalRecipe: recipes.some(recipe => recipe !== lines && filterByRole(recipe, 'ingredient').length > 0),
-    ingredients: ingredients.map(row => ({
-      ...row,
-      ...readIngredient(row),
-    })),
+    ...readFacts(lines),
+    hasAdditionalRecipe: recipes.some(recipe => recipe !== lines && hasRole(recipe, 'ingredient')),
+    ingredients: ingredients.map(row => ({ ...row, ...readIngredient(row) })),
     steps,
   })
 }

@@ -2,10 +2,11 @@ import { isFactLabel, isFactValue } from './factLabels'
 import { getHeaderKind } from './headers'
 import { describeMarkdownStyle, isTableRule, removeMarkdown } from './markdown'
 import { splitIntoRuns } from './sequences'
+import { splitRawLines } from './splitRawLines'
 
-const LINE_BREAK_PATTERN = /\r\n?|[\n\u2028\u2029]/
-const INVISIBLE_PATTERN = /[\0\u00ad\u200b\u200e\u200f\u2060\ufeff]|\ufe0f(?=\u20e3)/g
-const KEYCAP_PATTERN = /\u20e3/g
+// An emoji that starts a line is its bullet. Any other is decoration, and would hide the end of a sentence.
+const INNER_EMOJI_PATTERN =
+  /(?<=[\p{L}\d.,:!?)] ?)[☀-➿⬀-⯿⌚-⏿\u{1f000}-\u{1faff}][☀-➿\u{1f000}-\u{1faff}\u200d\ufe0f]*/gu
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u
 const BARE_AMOUNT_PATTERN = /^\p{N}[\p{N}/ ]{0,5}$/u
 const SPACES_PER_EM = 2
@@ -25,11 +26,6 @@ function findFullLineLength(rawLines) {
 
 const measureIndent = rawLine => rawLine.length - rawLine.trimStart().length
 
-function splitRawLines(text) {
-  const visibleText = text.normalize('NFC').replace(INVISIBLE_PATTERN, '').replace(KEYCAP_PATTERN, '. ')
-  return visibleText.split(LINE_BREAK_PATTERN).map(rawLine => rawLine.trimEnd())
-}
-
 /** Text copied from a web page has a label and its value, or an amount and its name, on separate lines. */
 function completesLine(line, [previousLine, ...otherLines]) {
   if (otherLines.length > 0) return false
@@ -39,12 +35,12 @@ function completesLine(line, [previousLine, ...otherLines]) {
   return isFactValue(line.text) && isFactLabel(previousLine.text)
 }
 
-/** Turns plain text or Markdown into the source lines that createLine.js describes. */
+/** Turns plain text or Markdown into the source lines that createLines.js describes. */
 export function readTextLines(text) {
   const rawLines = splitRawLines(text)
   const fullLineLength = findFullLineLength(rawLines)
   const lines = rawLines.flatMap((rawLine, index) => {
-    const markedText = rawLine.trim().replace(/\s+/g, ' ')
+    const markedText = rawLine.replace(INNER_EMOJI_PATTERN, ' ').trim().replace(/\s+/g, ' ')
     const plainText = removeMarkdown(markedText)
     if (!CONTENT_PATTERN.test(plainText) || isTableRule(rawLines[index + 1] ?? '')) return []
 

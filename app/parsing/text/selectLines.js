@@ -1,14 +1,25 @@
-import { continuesSentence, startsBlock } from './createLine'
+import {
+  continuesSentence,
+  hasRole,
+  isListLine,
+  isMeasured,
+  startsBlock,
+  startsInstruction,
+  startsParagraph,
+} from './linePredicates'
+import { MIN_HEADING_FONT_SCALE } from './roleEvidence'
 import { splitIntoRuns } from './sequences'
+import { FIRST_PERSON_WORDS, hasAnyWord } from './vocabulary'
 
 const MAX_LINES_PER_INSTRUCTION = 4
 const MAX_INTRODUCTION_LINE_COUNT = 8
 
-const isInstruction = line => (line.startsWithInstruction && !line.startsLowercase) || line.hasLaterInstruction
+const isInstruction = line => startsInstruction(line) || line.hasLaterInstruction
 const readsAsInstructions = run => run.filter(isInstruction).length * MAX_LINES_PER_INSTRUCTION >= run.length
 const isMarkedAsSteps = run => run.some(line => line.section === 'steps' || line.stepNumber !== null)
 
-const isMeasured = line => line.startsWithMeasure || (line.hasFood && (line.startsWithAmount || line.startsWithUnit))
+const hasDigit = line => /\d/.test(line.text)
+const hasAmount = line => isMeasured(line) || (line.hasFood && line.startsWithUnit)
 const isNamed = line => line.sectionTitle || line.startsWithMeasure || line.hasFood
 const readsAsIngredients = run => run.filter(isNamed).length >= run.length / 2
 
@@ -24,7 +35,7 @@ function findRuns(lines) {
 /** Returns the lines of the ingredient list, without captions and stray names of foods. */
 function selectIngredientLines(runs) {
   const isIngredientRun = run => run?.[0].role === 'ingredient'
-  const countMeasured = run => (isIngredientRun(run) ? run.filter(isMeasured).length : 0)
+  const countMeasured = run => (isIngredientRun(run) ? run.filter(hasAmount).length : 0)
   const isList = (run, index) => {
     const followsHeader = isIngredientRun(run) && runs[index - 1]?.at(-1).headerKind === 'ingredients'
     return followsHeader || countMeasured(run) > (countMeasured(runs[index + 1]) > 0 ? 0 : 1)
@@ -43,11 +54,16 @@ function selectIngredientLines(runs) {
 
 /** Returns the lines of the method, without an introduction, a caption or an article beside it. */
 function selectStepLines(runs, firstIngredientIndex) {
-  const stepRuns = runs.filter(run => run[0].role === 'step')
+  // A blog post describes the method before its recipe card does.
+  const hasLaterHeader = runs.flat().some(line => line.headerKind === 'steps' && line.index > firstIngredientIndex)
+  const isStepRun = run =>
+    run[0].role === 'step' &&
+    !(hasLaterHeader && run[0].index < firstIngredientIndex && run.every(line => line.stepNumber === null))
+  const stepRuns = runs.filter(isStepRun)
   const hasMarkedStart = stepRuns.flat().some(line => line.section === 'steps' || line.stepNumber === 1)
   const selectedRuns = []
   runs.forEach((run, index) => {
-    if (run[0].role !== 'step') return
+    if (!isStepRun(run)) return
 
     const previousRun = selectedRuns.at(-1)
     const isNext = previousRun && (previousRun === runs[index - 1] || run.length > 1)
@@ -60,20 +76,30 @@ function selectStepLines(runs, firstIngredientIndex) {
   return (selectedRuns.length > 0 ? selectedRuns : stepRuns.filter(readsAsInstructions)).flat()
 }
 
-/** An introduction can head the column of an unmarked method. It ends at the first instruction. */
-function findIntroduction(stepLines, ingredientLines) {
-  const isBelowIngredients = stepLines[0]?.index > ingredientLines[0]?.index && stepLines[0].breakBefore !== 'column'
-  const instructionIndex = stepLines.findIndex(
-    line => isInstruction(line) || isMarkedAsSteps([line]) || /\d/.test(line.text),
-  )
-  if (
-    instructionIndex <= 0 ||
-    instructionIndex > MAX_INTRODUCTION_LINE_COUNT ||
-    isBelowIngredients ||
-    !stepLines[instructionIndex - 1].endsSentence
-  )
-    return []
-  return stepLines.slice(0, instructionIndex)
+/** Returns the index of the first of `stepLines` that belongs to the method, or -1. */
+function findMethodStart(stepLines) {
+  const firstStepIndex = stepLines.findIndex(line => isMarkedAsSteps([line]))
+  if (stepLines[firstStepIndex]?.stepNumber === 1) return firstStepIndex
+
+  // "Start these in the morning. I like them with mash." is an introduction in spite of its verb.
+  const [firstParagraph = []] = splitIntoRuns(stepLines, (line, run) => startsParagraph(line, run.at(-1)))
+  const isPersonal = firstStepIndex !== 0 && firstParagraph.some(line => hasAnyWord(line.words, FIRST_PERSON_WORDS))
+  if (isPersonal && !firstParagraph.some(hasDigit) && firstParagraph.length < stepLines.length)
+    return firstParagraph.length
+  return stepLines.findIndex(line => isInstruction(line) || isMarkedAsSteps([line]) || hasDigit(line))
+}
+
+/** An introduction can head the method, where that starts a column, follows the title or precedes the ingredients. */
+function findIntroduction(stepLines, lines) {
+  const earlierLines = lines.filter(line => line.index < stepLines[0]?.index)
+  const isBelowIngredients =
+    hasRole(earlierLines, 'ingredient') &&
+    stepLines[0].breakBefore !== 'column' &&
+    earlierLines.at(-1).fontScale < MIN_HEADING_FONT_SCALE
+  const startIndex = findMethodStart(stepLines)
+  const isIntroduction =
+    startIndex > 0 && startIndex <= MAX_INTRODUCTION_LINE_COUNT && stepLines[startIndex - 1].endsSentence
+  return isIntroduction && !isBelowIngredients ? stepLines.slice(0, startIndex) : []
 }
 
 /** Returns the classified `lines` of one recipe, with the role 'other' for those that stand apart from its lists. */
@@ -82,10 +108,10 @@ export function selectLines(lines) {
   const ingredientLines = selectIngredientLines(runs)
   const stepLines = selectStepLines(runs, ingredientLines[0]?.index ?? Infinity)
   const selectedLines = new Set([...ingredientLines, ...stepLines])
-  const introductionLines = new Set(findIntroduction(stepLines, ingredientLines))
+  const introductionLines = new Set(findIntroduction(stepLines, lines))
   return lines.map(line => {
     if (introductionLines.has(line)) return { ...line, role: 'other', isIntroduction: true }
-    const isRejected = (line.role === 'ingredient' || line.role === 'step') && !selectedLines.has(line)
+    const isRejected = isListLine(line) && !selectedLines.has(line)
     return isRejected ? { ...line, role: 'other' } : line
   })
 }

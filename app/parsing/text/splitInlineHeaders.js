@@ -7,11 +7,13 @@ const INLINE_HEADER_PATTERN = /^([^:—]{4,40})(?::|\.?—)\s*(\S.*)$/
 const INSTRUCTION_PATTERN = /^(?:1[.)] ?)?\p{L}+(?:[^:]* ){2}[^:]*$/u
 const MAX_INSPECTED_LENGTH = 40
 // A comma inside a number or parentheses separates nothing.
-const ITEM_SEPARATOR_PATTERN = /[,;] (?![^()]{0,60}\))/
+const ITEM_SEPARATOR_PATTERN = /, (?![^()]{0,60}\))/
 
 function splitItems(text) {
+  if (text.includes('; ')) return text.split('; ')
+
   const isRemark = part => splitWords(part).every(word => REMARKS.has(word) || CONNECTIVES.has(word))
-  const parts = text.replace(/\.$/, '').split(ITEM_SEPARATOR_PATTERN)
+  const parts = text.split(ITEM_SEPARATOR_PATTERN)
   return splitIntoRuns(parts, part => !isRemark(part)).map(itemParts => itemParts.join(', '))
 }
 
@@ -21,7 +23,7 @@ function splitInlineHeader(sourceLine) {
   const startsSteps = headerKind === 'steps' && INSTRUCTION_PATTERN.test(remainingText.slice(0, MAX_INSPECTED_LENGTH))
   if (!startsSteps && headerKind !== 'ingredients') return [sourceLine]
 
-  const texts = startsSteps ? [remainingText] : splitItems(remainingText)
+  const texts = startsSteps ? [remainingText] : splitItems(remainingText.replace(/\.$/, ''))
   return [{ ...sourceLine, text: header }, ...texts.map(text => ({ text, pageIndex: sourceLine.pageIndex ?? 0 }))]
 }
 

@@ -1,14 +1,16 @@
-import { MIN_HEADING_FONT_SCALE } from './roleEvidence'
+import { hasRole, startsBlock } from './linePredicates'
+import { MAX_HEADING_WORD_COUNT, MIN_HEADING_FONT_SCALE } from './roleEvidence'
 import { splitIntoRuns } from './sequences'
 
-const MAX_HEADING_WORD_COUNT = 10
 // A component of a recipe has a smaller heading than the recipe.
 const MIN_FONT_SCALE_RATIO = 0.85
 
-const hasRole = (lines, role) => lines.some(line => line.role === role)
-
 function isHeading(line, previousLine, titleFontScale) {
-  if (line.sectionTitle || line.role !== 'other' || line.words.length > MAX_HEADING_WORD_COUNT) return false
+  if (line.sectionTitle || line.words.length > MAX_HEADING_WORD_COUNT) return false
+  // Where titles are capitals of the body size, the name of a dish reads as an ingredient.
+  if (line.role === 'ingredient')
+    return titleFontScale < MIN_HEADING_FONT_SCALE && line.isAllCapitals && !line.startsWithAmount && startsBlock(line)
+  if (line.role !== 'other') return false
 
   const isLarge = line.fontScale >= Math.max(MIN_HEADING_FONT_SCALE, titleFontScale * MIN_FONT_SCALE_RATIO)
   if (isLarge) return line.breakBefore !== null

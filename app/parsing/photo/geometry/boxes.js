@@ -66,5 +66,7 @@ export function findBoxesInRange(boxes, minY, maxY) {
 
 /** Returns the item with the lowest `getValue(item)`, or null when `items` is empty. */
 export function findMinimum(items, getValue) {
-  return items.reduce((best, item) => (best === null || getValue(item) < getValue(best) ? item : best), null)
+  if (items.length <= 1) return items[0] ?? null
+  const values = items.map(getValue)
+  return items[values.indexOf(Math.min(...values))] ?? items[0]
 }

@@ -14,7 +14,8 @@ function startsColumn(boxes, box) {
   return neighbors.some(other => Math.abs(other.left - box.left) < MAX_COLUMN_ERROR_EM * box.em)
 }
 
-function findMarkedBox(boxes, marker) {
+/** Returns the line that the bullet or step number `marker` belongs to, or null. */
+export function findMarkedBox(boxes, marker) {
   const box = findBoxBeside(boxes, marker, 1, MAX_MARKER_OFFSET_EM)
   if (!box || -getOverlap(marker, box) > MAX_MARKER_GAP_EM * box.em) return null
 

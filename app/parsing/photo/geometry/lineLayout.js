@@ -51,7 +51,7 @@ function describeBlockLine(block, pitches, index) {
   }
 }
 
-/** Turns ordered `blocks` into the source lines that ../../text/createLine.js describes. */
+/** Turns ordered `blocks` into the source lines that ../../text/createLines.js describes. */
 export function describeLayout(blocks) {
   return blocks.flatMap((block, blockIndex) => {
     const pitches = block.slice(1).map((box, index) => box.y - block[index].y)

@@ -1,4 +1,4 @@
-import { findMinimum } from './boxes'
+import { findMinimum, getOverlap } from './boxes'
 
 // A wider band of white space, such as a row of photos, ends the columns above it.
 const MIN_BAND_GAP_EM = 6
@@ -18,11 +18,11 @@ function findCuts(blocks, start, end) {
 
 const hasColumns = blocks => findCuts(blocks, 'left', 'right').length > 0
 
-// Where no line separates the blocks, the first is the leftmost of those with nothing above them.
+// Where no cut separates the blocks, the first is the leftmost of those with nothing above their first line.
 function splitOffFirstBlock(blocks) {
-  const isAbove = (upper, lower) => upper.top < lower.top && upper.left < lower.right && lower.left < upper.right
+  const isAbove = (upper, lower) => upper.top < lower.top && getOverlap(upper, lower.boxes[0]) > 0
   const topBlocks = blocks.filter(block => !blocks.some(other => isAbove(other, block)))
-  const firstBlock = findMinimum(topBlocks, block => block.left)
+  const firstBlock = findMinimum(topBlocks, block => block.boxes[0].left)
   return { before: [firstBlock], after: blocks.filter(block => block !== firstBlock) }
 }
 
