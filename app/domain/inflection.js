@@ -1,4 +1,14 @@
-import { INVARIANT_WORDS, IRREGULAR_PLURALS, MASS_NOUNS, SINGULARS_ENDING_IN_E } from './inflectionWords'
+import catalogue from '../data/ingredients.json'
+import { createLazyValue } from './createLazyValue'
+import {
+  COUNT_NOUNS,
+  INFORMAL_MEASURES,
+  INVARIANT_WORDS,
+  IRREGULAR_PLURALS,
+  MASS_NOUNS,
+  SINGULARS_ENDING_IN_E,
+} from './inflectionWords'
+import { normalizeText } from './normalizeText'
 
 const IRREGULAR_SINGULARS = new Map([...IRREGULAR_PLURALS].map(([singular, plural]) => [plural, singular]))
 
@@ -8,6 +18,13 @@ const LATIN_LETTER_PATTERN = /[a-zß-öø-ÿ'’]/i
 const COMPLEMENT_PATTERN = /[,;(]|\s(?:of|in|with|for|from|to|on|per)\s/i
 const NON_PLURAL_ENDING_PATTERN = /(?:[s'’]|ou)s$/
 const SIBILANT_PLURAL_PATTERN = /(?:ch|sh|ss|x|zz|o)es$/
+const LEADING_WORD_PATTERN = /^(\S+)(\s.+)$/
+const TWO_ALTERNATIVES_PATTERN = /^(\S+)( or )(\S+)$/i
+
+// Catalogue names are English. Aliases are not used, because they mix languages.
+const getEnglishNouns = createLazyValue(
+  () => new Set([...COUNT_NOUNS, ...catalogue.map(({ name }) => name.slice(name.lastIndexOf(' ') + 1))]),
+)
 
 /** Returns the singular of one lowercase word. */
 export function singularizeWord(word) {
@@ -66,3 +83,28 @@ export const toSingular = phrase => inflectHeadNoun(phrase, singularizeWord)
 
 /** Returns an English ingredient name with its head noun in the plural. Mass nouns are unchanged. */
 export const toPlural = phrase => inflectHeadNoun(phrase, pluralizeWord)
+
+function getHeadNoun(phrase) {
+  const { start, end } = findHeadNoun(phrase)
+  return singularizeWord(normalizeText(phrase.slice(start, end)))
+}
+
+/** Returns whether the head noun of `phrase` is known to be English and to have a plural. */
+export function isEnglishCountNoun(phrase) {
+  const noun = getHeadNoun(phrase)
+  return getEnglishNouns().has(noun) && !MASS_NOUNS.has(noun)
+}
+
+/** Returns whether `word` is a measure without a unit identifier, in either number. */
+export const isInformalMeasure = word => INFORMAL_MEASURES.has(singularizeWord(word.toLowerCase()))
+
+/** Returns a counted `name` in the plural or the singular. A name that is not known to be English is unchanged. */
+export function inflectCountedName(name, isPlural) {
+  const inflect = isPlural ? toPlural : toSingular
+  const [, leadingWord, remainingText] = LEADING_WORD_PATTERN.exec(name) ?? []
+  if (leadingWord && isInformalMeasure(leadingWord)) return inflect(leadingWord) + remainingText
+  if (!isEnglishCountNoun(name)) return name
+
+  const [, first, separator, second] = TWO_ALTERNATIVES_PATTERN.exec(name) ?? []
+  return first && isEnglishCountNoun(first) ? inflect(first) + separator + inflect(second) : inflect(name)
+}

@@ -33,6 +33,21 @@ export const INVARIANT_WORDS = createWordSet(`
   pois radis schnapps sprinkles
 `)
 
+/** Measures without a unit identifier. They open the name and take its plural: "2 blocks tofu". */
+export const INFORMAL_MEASURES = createWordSet(`
+  block dessertspoon dollop ladle ladleful mug mugful portion pouch roll serving shot slab spoon spoonful teacup thumb
+  tube wheel
+`)
+
+/** English nouns that a recipe counts and that end no name in the catalogue. */
+export const COUNT_NOUNS = createWordSet(`
+  ancho bag ball bap bar beet blossom boule brownie bulb burger candy cane capsicum caramel cheek chile chili cob cookie
+  cornichon crepe crumpet cutlet dog doughnut dumpling eggplant endive escalope farl filet flower gingersnap guajillo
+  half hamburger hen joint link loaf meatball medallion meringue oreo pancake patty pickle piece pita pizza quarter ring
+  roast root rose round rutabaga satsuma scallion scone section serrano sirloin slice sprig square stalk stem strip tail
+  tangerine teabag tenderloin tostada waffle wedge wrap
+`)
+
 /** Nouns that take no plural ending after a count. */
 export const MASS_NOUNS = createWordSet(`
   allspice anise arugula bacon barley basil beef bran brandy bread broccoli broccolini broth bulgur butter buttermilk

@@ -1,3 +1,5 @@
+import { createWordSet } from './createWordSet'
+
 const SCHEME_LINK_PATTERN = /(?<![a-z])https?:\/\/\S+/i
 const HOST_LINK_PATTERN = /^(?:[\p{L}\d-]{1,63}\.){1,8}\p{L}{2,24}(?::\d{1,5})?(?:[/?#]|$)/u
 const LINK_END_PATTERN = /[<>"“”«»\u200b-\u200f]/
@@ -6,11 +8,9 @@ const TRAILING_PUNCTUATION = ".,;:!?'’…*"
 const BRACKET_DELTAS = { '(': 1, '[': 1, ')': -1, ']': -1 }
 
 const TRACKING_PREFIX_PATTERN = /^(?:utm|mc|gad|pk|mtm)_|^_(?:ga|gl|hs)/
-const TRACKING_PARAMETERS = new Set(
-  'fbclid gclid dclid msclkid yclid ttclid twclid gbraid wbraid srsltid igsh igshid mibextid epik si smid ref cmpid'.split(
-    ' ',
-  ),
-)
+const TRACKING_PARAMETERS = createWordSet(`
+  fbclid gclid dclid msclkid yclid ttclid twclid gbraid wbraid srsltid igsh igshid mibextid epik si smid ref cmpid
+`)
 
 const isTrackingParameter = name => TRACKING_PARAMETERS.has(name) || TRACKING_PREFIX_PATTERN.test(name)
 const removeWwwPrefix = host => host.replace(/^www\./, '')

@@ -8,8 +8,9 @@ import { normalizeIngredientName } from './ingredient/ingredientName'
 export function createIngredientResolver({ matchIngredient, createId }) {
   const createdIngredientsByName = new Map()
 
-  function resolveIngredient({ name: writtenName, note, unit }) {
-    const knownIngredient = matchIngredient(writtenName, note, unit)
+  function resolveIngredient({ name: writtenName, note, unit, quantity }) {
+    // A count without a size is of medium pieces, which tells "1 pepper" from "pepper, to taste".
+    const knownIngredient = matchIngredient(writtenName, note ?? (quantity && !unit ? 'medium' : null), unit)
     if (knownIngredient) return knownIngredient
 
     const name = normalizeIngredientName(writtenName, note, unit)

@@ -1,3 +1,4 @@
+import { createWordSet } from '../createWordSet'
 import { readAmount, readDimensions } from './text/readAmount'
 import { readUnit } from './text/readUnit'
 import { tokenize } from './text/tokenize'
@@ -10,10 +11,10 @@ const TOTAL_WORDS = new Set(['total', 'altogether', 'combined', 'together'])
 const PORTION_WORDS = new Set(['into', 'size', 'every'])
 // A number without a unit counts ingredients only after these: "from 2 lemons", but not "cut in 4".
 const COUNT_INTRODUCERS = new Set(['from', 'plus', '+', 'or', 'of', 'and', 'with', 'use', 'substitute', '~'])
-const NON_COUNT_WORDS = new Set(
-  `% percent ° º degree degrees c f count ct per to x × - / : second seconds minute minutes min mins hour hours hr hrs
-  h day days week weeks month months year years times proof`.split(/\s+/),
-)
+const NON_COUNT_WORDS = createWordSet(`
+  % percent ° º degree degrees c f count ct per to x × - / : second seconds minute minutes min mins hour hours hr hrs
+  h day days week weeks month months year years times proof
+`)
 // A participle ends the noun: "1 egg beaten".
 const NOUN_PART_PATTERN = /^(?![a-z]{3,}(?:ed|ten)$)[a-z-]+$/
 const WORDS_AFTER_NOUN = new Set([

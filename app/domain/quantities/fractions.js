@@ -37,3 +37,12 @@ export function findFraction(quantity, unitId, tolerance) {
   const glyph = glyphs.find(glyph => Math.abs(wholePart + FRACTION_VALUES.get(glyph) - quantity) <= tolerance)
   return glyph ? { value: wholePart + FRACTION_VALUES.get(glyph), text: `${wholePart || ''}${glyph}` } : null
 }
+
+/** Returns the whole number or the mixed number with a kitchen fraction that is nearest to `quantity`. */
+export function findNearestKitchenNumber(quantity) {
+  const wholePart = Math.floor(quantity)
+  const values = [0, 1, ...KITCHEN_GLYPHS.map(glyph => FRACTION_VALUES.get(glyph))].map(value => wholePart + value)
+  return values.reduce((nearest, value) =>
+    Math.abs(value - quantity) < Math.abs(nearest - quantity) ? value : nearest,
+  )
+}

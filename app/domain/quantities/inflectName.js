@@ -1,9 +1,9 @@
-import { toPlural, toSingular } from '../inflection'
+import { inflectCountedName } from '../inflection'
 
 const isPlural = ({ quantity, quantityMax }) => (quantityMax ?? quantity) > 1
 
 /** Returns `name` as written, unless it is counted and `displayedAmount` differs from `writtenAmount` in number. */
 export function inflectName(name, writtenAmount, displayedAmount) {
   if (displayedAmount.unit || isPlural(writtenAmount) === isPlural(displayedAmount)) return name
-  return isPlural(displayedAmount) ? toPlural(name) : toSingular(name)
+  return inflectCountedName(name, isPlural(displayedAmount))
 }

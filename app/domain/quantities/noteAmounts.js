@@ -2,6 +2,10 @@ import { findNoteAmounts } from './findNoteAmounts'
 import { formatAmount } from './formatAmount'
 import { inflectName } from './inflectName'
 import { scaleAmount } from './scaleAmount'
+import { convertQuantity, getUnit, isMeasureUnit } from './units'
+
+const ADDITION_PREFIX_PATTERN = /^(?:plus|and|[+&]) ?$/i
+const CLAUSE_END_PATTERN = /^\s*(?:$|[,;(])/
 
 /** Returns `note` with each second amount ("plus 2 tbsp", "about 2 cups") times `scale`. Sizes are unchanged. */
 export function scaleNote(note, rowUnitId, scale) {
@@ -21,9 +25,10 @@ export function scaleNote(note, rowUnitId, scale) {
 /** Returns the amount in `unitId` that restates the row's amount as a clause of `note`, or null. */
 export function findEquivalentAmount(note, unitId) {
   const amounts = findNoteAmounts(note, null).filter(({ kind }) => kind === 'total')
-  // Beside another amount, the figure can be a sum: "1 cup plus 2 tbsp (140 g)".
-  const [amount] = amounts
-  return amounts.length === 1 && amount.isWholeClause && amount.unit === unitId ? amount : null
+  // Beside an addition, the figure can be a sum: "1 cup plus 2 tbsp (140 g)".
+  if (!amounts.every(amount => amount.isWholeClause)) return null
+  const equivalents = amounts.filter(amount => amount.unit === unitId)
+  return equivalents.length === 1 ? equivalents[0] : null
 }
 
 /** Returns `note` without the clause that holds `amount`. */
@@ -31,4 +36,22 @@ export function removeNoteAmount(note, amount) {
   const textBefore = note.slice(0, amount.startOffset).replace(/[,;]? ?\(?$/, '')
   const textAfter = note.slice(amount.endOffset).replace(/^\)/, '')
   return textBefore ? textBefore + textAfter : textAfter.replace(/^[,;]? ?/, '')
+}
+
+/**
+ * Returns `row` with the addition that opens its note ("plus 2 oz") summed into its quantity, or else `row` itself.
+ * An addition with a purpose of its own, such as "plus 20 g for the tin", stays in the note.
+ */
+export function includeAddition(row) {
+  const { quantity, quantityMax, unit, note } = row
+  const [addition] = note && quantity && !quantityMax && isMeasureUnit(unit) ? findNoteAmounts(note, unit) : []
+  const isAddition =
+    getUnit(addition?.unit)?.dimension === getUnit(unit)?.dimension &&
+    addition?.quantityMax === null &&
+    ADDITION_PREFIX_PATTERN.test(note.slice(0, addition.startOffset)) &&
+    CLAUSE_END_PATTERN.test(note.slice(addition.endOffset))
+  if (!isAddition) return row
+
+  const sum = quantity + convertQuantity(addition.quantity, addition.unit, unit)
+  return { ...row, quantity: sum, note: removeNoteAmount(note, { ...addition, startOffset: 0 }) }
 }

@@ -4,7 +4,7 @@ const SIGNIFICANT_FIGURE_COUNT = 2
 const NOISE_FREE_FIGURE_COUNT = 12
 
 // From 10 upwards, both significant figures are in the whole part.
-const MAX_FRACTION_QUANTITY = 10
+export const MAX_FRACTION_QUANTITY = 10
 const MAX_FRACTION_DISTANCE = 0.04
 const MAX_FRACTION_RELATIVE_DISTANCE = 0.05
 

@@ -1,5 +1,5 @@
 // An item's `customName` is in the cook's words and agrees with the item's own amount.
-import { toPlural, toSingular } from '../inflection'
+import { inflectCountedName, toSingular } from '../inflection'
 import { normalizeText } from '../normalizeText'
 import { hasAmount } from './amounts'
 
@@ -43,7 +43,7 @@ export function inflectItemName(name, writtenAmount, amount, ingredient) {
   const number = getGrammaticalNumber(amount)
   if (number === 'any') return name
 
-  const englishForm = number === 'plural' ? toPlural(name) : toSingular(name)
+  const englishForm = inflectCountedName(name, number === 'plural')
   if (isEnglishName(name, ingredient)) return englishForm
   if (number === getGrammaticalNumber(writtenAmount)) return name
   return (ingredient && inflectFromAliases(name, number, ingredient)) ?? englishForm

@@ -2,7 +2,7 @@ import { DIGIT_NUMBER, NUMBER_START, parseNumber, WORD_NUMBER } from './numbers'
 import { createWordSource, DASH, foldText, WORD_END } from './patterns'
 import { createKeyByWord, getWords } from './words'
 
-const SECONDS_PER_UNIT = { days: 86_400, hours: 3600, minutes: 60, seconds: 1 }
+const SECONDS_PER_UNIT = { weeks: 604_800, days: 86_400, hours: 3600, minutes: 60, seconds: 1 }
 const UNIT_BY_WORD = createKeyByWord(Object.keys(SECONDS_PER_UNIT))
 const UNIT = createWordSource(UNIT_BY_WORD.keys())
 
@@ -32,10 +32,12 @@ const COMPONENT_PATTERN = new RegExp(
 const COMPONENT_GAP_PATTERN = new RegExp(`^[.,:]? {0,3}(?:(?:&|${createWordSource(getWords('conjunctions'))}) )?$`)
 const RANGE_GAP_PATTERN = new RegExp(`^\\.?${RANGE_SEPARATOR}$`)
 // The "10" of "1 hr 10". A number that counts or measures something else is not minutes.
-const BARE_MINUTES_PATTERN = new RegExp(
-  `\\.? ?([0-5]\\d|5)(?![\\d°º%/¼-¾]|[.,]\\d| ?${DASH} ?\\d| ?(?:${UNIT}|${createWordSource(getWords('servingsNouns'))}))`,
-  'y',
-)
+const NUMBER_CONTINUATION = `[\\d°º%/¼-¾]|[.,]\\d| ?${DASH} ?\\d`
+const OTHER_MEASURE = ` ?(?:${UNIT}|${createWordSource([...getWords('servingsNouns', 'kcal'), 'cm', 'g', 'ml'])})`
+const BARE_MINUTES_PATTERN = new RegExp(`\\.? ?([0-5]\\d|5)(?!${NUMBER_CONTINUATION}|${OTHER_MEASURE})`, 'y')
+// "15 minutes before the end" is a point in time, and not the rest of the hour before it.
+const POINT_IN_TIME_PATTERN = /^ (?:before|later|from the end)\b/
+const MAX_SUFFIX_LENGTH = 20
 
 const ISO_NUMBER = '(\\d{1,9}(?:[.,]\\d+)?)'
 const ISO_RANGE = `(?:\\d{1,9}-)?${ISO_NUMBER}`
@@ -43,6 +45,8 @@ const ISO_PATTERN = new RegExp(
   `^p(?:0+y)?(?:0+m)?(?:${ISO_RANGE}d)?t?(?:${ISO_RANGE}h)?(?:${ISO_RANGE}m)?(?:${ISO_RANGE}s)?$`,
 )
 const NEGATIVE_PATTERN = /^-p|^(?:p[\da-z]*?)?-\d/
+// No recipe writes more hours than this as a clock time, so "45:00" is minutes and seconds.
+const MAX_CLOCK_HOURS = 24
 const CLOCK_PATTERN = /^(\d{1,2}):([0-5]\d)(?::[0-5]\d)?(?: ?h| ?hrs?| ?hours)?$/
 const BARE_NUMBER_PATTERN = new RegExp(`^(?:${DIGIT_NUMBER}${RANGE_SEPARATOR})??(${DIGIT_NUMBER})['’′]?$`)
 
@@ -54,12 +58,14 @@ function readComponent(match, text) {
   const lowerValue = lowerText ? parseNumber(lowerText) : upperValue
   // In "Step 12 - 5 minutes" the first number is not the start of a range.
   const isDescending = lowerValue > upperValue
+  const endIndex = match.index + matchedText.length
   const component = {
     startIndex: match.index + (isDescending ? matchedText.indexOf(upperText, lowerText.length) : 0),
-    endIndex: match.index + matchedText.length,
+    endIndex,
     seconds: Math.min(lowerValue, upperValue) * unitSeconds,
     maxSeconds: upperValue * unitSeconds,
     unitSeconds,
+    isPointInTime: POINT_IN_TIME_PATTERN.test(text.slice(endIndex, endIndex + MAX_SUFFIX_LENGTH)),
   }
   return unitSeconds === SECONDS_PER_UNIT.hours ? addBareMinutes(component, text) : component
 }
@@ -93,8 +99,11 @@ function mergeNeighbours(spans, text, merge) {
   return mergedSpans
 }
 
-const mergeComponents = (first, second, gapText) =>
-  second.unitSeconds < first.unitSeconds && COMPONENT_GAP_PATTERN.test(gapText) ? addComponent(first, second) : null
+function mergeComponents(first, second, gapText) {
+  const startsClause = second.isPointInTime && /^[.,]/.test(gapText)
+  const isContinued = second.unitSeconds < first.unitSeconds && COMPONENT_GAP_PATTERN.test(gapText) && !startsClause
+  return isContinued ? addComponent(first, second) : null
+}
 
 const mergeRangeEnds = (first, second, gapText) =>
   second.maxSeconds > first.maxSeconds && RANGE_GAP_PATTERN.test(gapText)
@@ -142,6 +151,7 @@ export function parseDuration(text) {
   // Some sites put free text behind the ISO 8601 prefix: "PT1 hour 10 minutes".
   const freeText = foldedText.replace(/^pt(?=\d)/, '')
   const clock = CLOCK_PATTERN.exec(freeText)
+  if (clock && clock[1] > MAX_CLOCK_HOURS && freeText.length === 'mm:ss'.length) return Number(clock[1])
   if (clock) return Number(clock[1]) * 60 + Number(clock[2])
 
   const bareNumber = BARE_NUMBER_PATTERN.exec(freeText)

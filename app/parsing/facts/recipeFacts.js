@@ -31,10 +31,12 @@ function findTrailingLabel(text, duration) {
 }
 
 // The "Prep" of "35 min Prep 10 min" labels the second duration; in "35 min prep 10 min cooking" it labels the first.
-const isLabelOfNext = (text, duration, nextDuration) =>
-  Boolean(
-    nextDuration && findLeadingLabel(text, nextDuration, duration.endIndex) && !findTrailingLabel(text, nextDuration),
-  )
+function isLabelOfNext(text, duration, nextDuration) {
+  const nextLabel = nextDuration && findLeadingLabel(text, nextDuration, duration.endIndex)
+  if (!nextLabel || findTrailingLabel(text, nextDuration)) return false
+  // "30 min resting Cook: 40 min" has a label for each.
+  return (findTrailingLabel(text, duration)?.endIndex ?? Infinity) > nextLabel.startIndex
+}
 
 function findTimes(text) {
   const durations = findDurations(text)
@@ -66,7 +68,10 @@ export function parseRecipeFacts(text) {
   const times = [...findTimes(textWithoutServings), ...findUnitlessTimes(textWithoutServings)]
 
   const facts = statements.length > 0 ? { servings: statements[0].servings } : {}
-  for (const { key, minutes } of times.filter(time => time.key)) facts[key] ??= minutes
+  for (const { key, minutes } of times.filter(time => time.key)) {
+    // Chilling and rising are both resting time.
+    facts[key] = key === 'restMin' ? (facts.restMin ?? 0) + minutes : (facts[key] ?? minutes)
+  }
   for (const { minutes } of times.filter(time => !time.key)) facts.totalMin ??= minutes
 
   const words = [...statements, ...times].reduce(blankSpan, text).split(/\s+/)

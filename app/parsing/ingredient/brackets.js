@@ -19,9 +19,9 @@ export function findClosingBracket(tokens, start, end) {
 
 /** Returns the tokens of `text` outside brackets, and those inside its first pair. */
 export function separateBrackets(text, tokens) {
-  if (!BRACKET_PATTERN.test(text)) return { mainTokens: tokens, bracketedTokens: null }
+  if (!BRACKET_PATTERN.test(text)) return { unbracketedTokens: tokens, bracketedTokens: null }
 
-  const mainTokens = []
+  const unbracketedTokens = []
   let bracketedTokens = null
   for (let index = 0; index < tokens.length; index += 1) {
     if (isOpeningBracket(tokens[index])) {
@@ -29,8 +29,8 @@ export function separateBrackets(text, tokens) {
       if (closingIndex > index + 1) bracketedTokens ??= tokens.slice(index + 1, closingIndex)
       index = closingIndex
     } else if (!isClosingBracket(tokens[index])) {
-      mainTokens.push(tokens[index])
+      unbracketedTokens.push(tokens[index])
     }
   }
-  return { mainTokens, bracketedTokens }
+  return { unbracketedTokens, bracketedTokens }
 }

@@ -7,6 +7,7 @@ const TYPESET_FRACTION_PATTERN = /([⁰¹²³⁴-⁹]{1,2})[⁄/]([₀-₉\d]{1,
 const THOUSANDS_SPACE_PATTERN = /(\d)(?:[\u2009\u202f](?=\d{3}(?!\d))| (?=000(?!\d)))/g
 
 const PLAIN_START_PATTERN = /^(?:[A-Za-z]|\d+[ a-z])/
+const LEADING_DECIMAL_COMMA_PATTERN = /^,(?=\d)/
 // Bullets, dashes, arrows, checkboxes and emoji, then a Markdown checkbox or a list number before an amount.
 const LIST_MARKER_PATTERN =
   /^[ *+>·•‣⁃–—\u2190-\u21ff\u2212-\u2bff\ud800-\uf8ff-]*(?:\[[ xX]?\] ?|\d{1,2}[.)] (?=[\d¼-¾⅐-⅞]))?/
@@ -42,5 +43,6 @@ function simplifyBrackets(text) {
 export function cleanLine(line) {
   const text = normalizeCharacters(line)
   if (PLAIN_START_PATTERN.test(text)) return simplifyBrackets(text)
-  return simplifyBrackets(text.replace(LIST_MARKER_PATTERN, '').replace(JOINED_FRACTION_PATTERN, '$1 $2'))
+  const unmarkedText = text.replace(LIST_MARKER_PATTERN, '').replace(LEADING_DECIMAL_COMMA_PATTERN, '.')
+  return simplifyBrackets(unmarkedText.replace(JOINED_FRACTION_PATTERN, '$1 $2'))
 }

@@ -1,4 +1,4 @@
-const createWordSet = words => new Set(words.trim().split(/\s+/))
+import { createWordSet } from '../../domain/createWordSet'
 
 /**
  * What the cook does to an ingredient. A product's own treatment (dried, smoked) is part of its name, and so is
@@ -55,9 +55,15 @@ export const MEAT_CUT_WORDS = createWordSet('chop chops eye eyes loin mignon mig
 export const CONTAINER_WORDS = createWordSet('block blocks brick pouch slab tube')
 
 /** Meal kits write these where a count has no unit: "2 units fennel". */
-export const PLACEHOLDER_UNITS = createWordSet('unit units each ea unidad unidades unidade')
+export const PLACEHOLDER_UNITS = createWordSet('unit units each ea nos unid unidad unidades unidade ks')
 
 /** Parts that a line names before the amount of the whole: "juice of 1 lemon". */
 export const PART_WORDS = createWordSet(`
   flesh juice kernels leaves peel pulp rind seeds white whites yolk yolks zest
   jus zeste saft abrieb schale zumo jugo ralladura succo scorza sap rasp suco sumo raspas`)
+
+/** Before a colon, these open a label that says what the ingredient is for: "To serve: rice". */
+export const LABEL_WORDS = createWordSet('for to optional garnish topping toppings pour fur zum para per voor')
+
+/** Before "with", "from", "in" or "up", these start a comment: "cornflour mixed with water". */
+export const COMBINING_WORDS = createWordSet('blended combined diluted made mixed slaked')

@@ -4,6 +4,7 @@ import { DESCRIPTORS_BY_UNIT, FORM_SYNONYMS, NEUTRAL_PHRASE_PATTERN, NEUTRAL_WOR
 import { isFoodWord } from './nameTerm'
 
 const SINGLE_WORD_PATTERN = /^[a-z]+$/
+const PLAIN_WORDS_PATTERN = /^[a-z ]+$/
 const PARENTHESES_PATTERN = /\([^()]*\)/g
 // ASCII punctuation other than the apostrophe, typographic punctuation and trademark signs. Letters of any script stay.
 const SEPARATOR_PATTERN = /[\s!-&(-/:-@[-`{-~\u00a1-\u00bf\u2010-\u2027\u2122]+/g
@@ -18,15 +19,15 @@ const COOK_ACTION_PATTERN = /\bdry\b|\b(?:and|then|well|washed,|rinsed,) (?:[a-z
 function splitWords(normalizedText) {
   if (SINGLE_WORD_PATTERN.test(normalizedText)) return [normalizedText]
 
-  return normalizedText
-    .replaceAll('&', ' and ')
-    .replace(SEPARATOR_PATTERN, ' ')
-    .replace(NEUTRAL_PHRASE_PATTERN, '')
-    .split(' ')
-    .filter(Boolean)
+  const spacedText = PLAIN_WORDS_PATTERN.test(normalizedText)
+    ? normalizedText
+    : normalizedText.replaceAll('&', ' and ').replace(SEPARATOR_PATTERN, ' ')
+  return spacedText.replace(NEUTRAL_PHRASE_PATTERN, '').split(' ').filter(Boolean)
 }
 
-const splitName = name => splitWords(normalizeText(name).replace(PARENTHESES_PATTERN, ' '))
+// A catalogue name is already normalized.
+const splitName = name =>
+  splitWords(PLAIN_WORDS_PATTERN.test(name) ? name : normalizeText(name).replace(PARENTHESES_PATTERN, ' '))
 
 /** Returns the lowercase, accent-free words of `name` outside parentheses. Non-blank text has at least one word. */
 export function getNameWords(name) {

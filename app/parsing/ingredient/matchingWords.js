@@ -40,7 +40,7 @@ export const QUALIFIER_WORDS = createWordSet(`
   ball block bulb bunch chunk clove cube filet fillet flesh floret half head kernel piece rasher section segment
   shaving sheet slice spear sprig stalk stem stick strip wedge
   asian greek italian japanese spanish style
-  a and but drizzle few of several some the your
+  a and but drizzle each few of several some the your
 `)
 
 /**
@@ -79,6 +79,7 @@ export const DESCRIPTORS_BY_UNIT = new Map([
 const NEUTRAL_PHRASES = [
   '(?:low|lower|reduced|full|half|non|no|less) ?(?:fat|sodium|salt|calorie)(?: added)?',
   '(?:fat|salt) free',
+  '\\d+ (?:fat|lean)',
   'part skim',
   'free range',
   'pasture raised',

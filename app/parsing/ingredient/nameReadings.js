@@ -1,3 +1,4 @@
+import { isInformalMeasure } from '../../domain/inflection'
 import { getNameWords } from './ingredientName'
 
 const TRADEMARK_PATTERN = /[®™]/
@@ -28,12 +29,16 @@ function getPackedReadings(name) {
   return liquidIndex > 0 ? [['canned', ...getNameWords(name.slice(0, liquidIndex))]] : []
 }
 
+/** "Tube of tomato paste" reads as "tomato paste". */
+const getUnmeasuredReadings = words => (words.length > 1 && isInformalMeasure(words[0]) ? [words.slice(1)] : [])
+
 /** Returns the word lists that `name` can stand for, the literal one first. None is empty. */
 export function getNameReadings(name) {
   const words = getNameWords(name)
   const readings = [
     words,
     ...getFirstAlternativeReadings(words),
+    ...getUnmeasuredReadings(words),
     ...getUnbrandedReadings(name),
     ...getPackedReadings(name),
   ]

@@ -6,6 +6,8 @@ import { cleanLine } from './cleanLine'
 import { readLeadingAmount } from './readLeadingAmount'
 import { readName } from './readName'
 import { readTrailingAmount, readUnitAfterName } from './readTrailingAmount'
+import { removeLabel } from './skipQuantityPrefix'
+import { joinSpacedThousand } from './spacedThousand'
 import { assignRole, ROLES } from './tokenRoles'
 
 /** In "2 (6 oz) salmon fillets" the brackets that directly follow the count hold the size of one piece. */
@@ -17,7 +19,8 @@ function claimBracketedSize(mainTokens, bracketedTokens) {
 
 /** Assigns the roles of the amount's and the name's tokens, and returns the amount. */
 function claimAmountAndName(text, tokens) {
-  const { mainTokens, bracketedTokens } = separateBrackets(text, tokens)
+  const { unbracketedTokens, bracketedTokens } = separateBrackets(text, tokens)
+  const mainTokens = removeLabel(unbracketedTokens)
   const amount = readLeadingAmount(mainTokens)
   const nameEnd = readName(mainTokens, amount)
   if (amount.quantity === null) {
@@ -28,14 +31,20 @@ function claimAmountAndName(text, tokens) {
   return amount.unit ? amount : { ...amount, unit: readUnitAfterName(mainTokens, nameEnd) }
 }
 
+function parseCleanLine(text) {
+  const tokens = tokenize(text)
+  const { quantity, quantityMax, unit } = claimAmountAndName(text, tokens)
+  const { name, note } = buildNameAndNote(text, tokens, unit)
+  return { quantity, quantityMax, unit, name, note }
+}
+
 /**
  * Returns `{ quantity, quantityMax, unit, name, note }` for one ingredient line, with null for each absent part. The
  * note is everything that is neither the first amount nor the name. Takes linear time and does not throw.
  */
 export function parseIngredientLine(line) {
   const text = cleanLine(line ?? '')
-  const tokens = tokenize(text)
-  const { quantity, quantityMax, unit } = claimAmountAndName(text, tokens)
-  const { name, note } = buildNameAndNote(text, tokens, unit)
-  return { quantity, quantityMax, unit, name, note }
+  const row = parseCleanLine(text)
+  const joinedText = row.unit === null && row.note !== null ? joinSpacedThousand(text, row) : null
+  return joinedText ? parseCleanLine(joinedText) : row
 }

@@ -7,11 +7,12 @@ import { normalizeCharacters } from './cleanLine'
  * `text` is not a number or an ascending range.
  */
 export function parseQuantity(text) {
-  // A leading or trailing decimal separator is a normal state while typing: ",5", "2.".
+  // A leading or trailing decimal separator is a normal state while typing: ",5", "2.". "1 500" is one number.
   const tokens = tokenize(
     normalizeCharacters(text)
       .trim()
       .replace(/^,/, '.')
+      .replace(/^(\d{1,2}) (?=\d{3}$)/, '$1')
       .replace(/(\d)[.,]$/, '$1'),
   )
   if (tokens.length === 0) return { quantity: null, quantityMax: null }

@@ -10,6 +10,7 @@ import { readUnit } from '../../domain/quantities/text/readUnit'
 import { isAttached } from '../../domain/quantities/text/tokenize'
 import { getUnit } from '../../domain/quantities/units'
 import { PLACEHOLDER_UNITS, VAGUE_QUANTITY_WORDS } from './descriptorWords'
+import { startsSharedList } from './sharedList'
 import { assignRole, ROLES } from './tokenRoles'
 
 // A number before these belongs to the name: "five spice", "2% milk", "half and half".
@@ -40,6 +41,13 @@ function readCountValue(tokens, start) {
     return { quantity: range.quantity, quantityMax: null, end: readNumber(tokens, start).end }
   }
 
+  const isBetween = start > 0 && tokens[start - 1].word === 'between' && tokens[range.end]?.word === 'and'
+  const maxNumber = isBetween ? readNumber(tokens, range.end + 1) : null
+  if (maxNumber?.value > range.quantity) {
+    tokens[start - 1].role = ROLES.amount
+    return { quantity: range.quantity, quantityMax: maxNumber.value, end: maxNumber.end }
+  }
+
   // "⅔ + ¼ cup".
   const addend = range.quantityMax === null && tokens[range.end]?.word === '+' && readNumber(tokens, range.end + 1)
   return addend ? { quantity: range.quantity + addend.value, quantityMax: null, end: addend.end } : range
@@ -64,7 +72,8 @@ export function readCount(tokens, start) {
   const count = readCountValue(tokens, start)
   if (!count || !isCount(tokens, start, count.end)) return null
 
-  const end = COUNT_SUFFIXES.has(tokens[count.end]?.word) ? count.end + 1 : count.end
+  const end =
+    COUNT_SUFFIXES.has(tokens[count.end]?.word) && !startsSharedList(tokens, count.end) ? count.end + 1 : count.end
   assignRole(tokens, start, end, ROLES.amount)
   return { quantity: count.quantity, quantityMax: count.quantityMax, end }
 }

@@ -1,10 +1,13 @@
+import { createWordSet } from '../../domain/createWordSet'
 import { DASHES, readSimpleAmount } from '../../domain/quantities/text/readAmount'
 import { readUnit } from '../../domain/quantities/text/readUnit'
 import { isAttached } from '../../domain/quantities/text/tokenize'
 import { APPROXIMATION_WORDS, COMMENT_WORDS, PARTITIVE_WORDS } from '../../domain/quantities/text/vocabulary'
 import { getUnit, isMeasureUnit } from '../../domain/quantities/units'
-import { CONTAINER_WORDS, LISTED_ADJECTIVES, PRESERVED_FORM_WORDS } from './descriptorWords'
+import { COMBINING_WORDS, CONTAINER_WORDS, LISTED_ADJECTIVES, PRESERVED_FORM_WORDS } from './descriptorWords'
+import { endsCount } from './readTrailingAmount'
 import { skipSize } from './readSecondAmounts'
+import { findSharedListEnd } from './sharedList'
 import { isConjunction, skipDescriptors } from './skipDescriptors'
 import { assignRole, ROLES, skipWhile } from './tokenRoles'
 
@@ -14,8 +17,9 @@ const COMMENT_STARTERS = new Set([...SEPARATORS, ...COMMENT_WORDS, ...APPROXIMAT
 const JOINING_WORDS = new Set(['or', 'and', 'in', 'with', 'x', '×'])
 const FILLER_WORDS = new Set([',', '.', ':', '-', '–', '—', '/', 'a', 'an', 'the', 'of'])
 // "or" starts a comment before these, and otherwise joins two names: "chicken or vegetable stock".
-const ALTERNATIVE_COMMENT_WORDS = new Set('a about an any as enough less more other so to two use your'.split(' '))
+const ALTERNATIVE_COMMENT_WORDS = createWordSet('a about an any as enough less more other so to two use your')
 const WORDS_AFTER_PREPARATION = new Set(['and', 'or', '&', 'in', 'with', 'on', 'of', 'until', 'overnight', 'up'])
+const WORDS_AFTER_COMBINING = new Set(['with', 'from', 'in', 'up'])
 const PRESERVE_UNITS = new Set(['can', 'jar'])
 const MAX_ABBREVIATION_LENGTH = 3
 // A larger number at the end of a name is a grade: "Mehl Type 405".
@@ -60,7 +64,7 @@ function findNameStart(tokens, { unit, end }) {
 function startsAmount(tokens, index) {
   const amount = isAttached(tokens, index) ? null : readSimpleAmount(tokens, index)
   if (!amount) return false
-  const isTrailingCount = amount.end === tokens.length && amount.quantity > 0 && amount.quantity <= MAX_TRAILING_COUNT
+  const isTrailingCount = endsCount(tokens, amount.end) && amount.quantity > 0 && amount.quantity <= MAX_TRAILING_COUNT
   return amount.unit !== null || isTrailingCount
 }
 
@@ -68,6 +72,7 @@ function startsComment(tokens, index) {
   const { word, isNumeric } = tokens[index]
   if (COMMENT_STARTERS.has(word)) return true
   if (isNumeric) return startsAmount(tokens, index)
+  if (COMBINING_WORDS.has(word)) return WORDS_AFTER_COMBINING.has(tokens[index + 1]?.word)
   if (DASHES.has(word)) return !isAttached(tokens, index)
   if (word === '.') return !isAttached(tokens, index + 1) && tokens[index - 1].word.length > MAX_ABBREVIATION_LENGTH
   if (!JOINING_WORDS.has(word)) return false
@@ -118,6 +123,12 @@ function skipNamePart(tokens, index) {
 /** Claims the name, which starts after `amount` and ends at the first comment. Returns the index after the name. */
 export function readName(tokens, amount) {
   const start = findNameStart(tokens, amount)
+  if (tokens[start]?.word === 'each' && amount.quantity !== null) {
+    const listEnd = findSharedListEnd(tokens, start)
+    assignRole(tokens, start, listEnd, ROLES.name)
+    return listEnd
+  }
+
   const nounIndex = claimAdjectives(tokens, start)
   let end = nounIndex === start ? Math.min(start + 1, tokens.length) : nounIndex
   while (end < tokens.length) {

@@ -1,15 +1,17 @@
 import { DASHES, MULTIPLICATION_SIGNS, readDimensions, readSimpleAmount } from '../../domain/quantities/text/readAmount'
 import { readUnit } from '../../domain/quantities/text/readUnit'
-import { APPROXIMATION_WORDS } from '../../domain/quantities/text/vocabulary'
+import { APPROXIMATION_WORDS, SIZE_WORDS } from '../../domain/quantities/text/vocabulary'
+import { PLACEHOLDER_UNITS } from './descriptorWords'
 import { readSecondAmounts } from './readSecondAmounts'
 import { assignRole, ROLES, skipWhile } from './tokenRoles'
 
 // "3 garlic cloves" counts cloves. "2 bay leaves" and "2 cinnamon sticks" count what the shop sells.
-const UNITS_AFTER_NAME = new Set(['clove', 'sprig', 'slice', 'stalk', 'bulb', 'head', 'wedge', 'bunch'])
+const UNITS_AFTER_NAME = new Set(['clove', 'sprig', 'slice', 'stalk', 'bulb', 'head', 'wedge', 'bunch', 'stick'])
 // Elsewhere these words are the ingredient: "whole cloves", "short ribs", "fish heads".
 const REQUIRED_NAME_PATTERNS = new Map([
   ['clove', /^garlic$/],
   ['rib', /^celery$/],
+  ['stick', /^celery$/],
   ['head', /^(?:garlic|lettuce|cabbage|cauliflower|broccoli|chicory|endive|fennel|radicchio|romaine)$/],
 ])
 const INTRODUCERS = new Set([',', ':', '=', '.', '…', '→'])
@@ -26,6 +28,16 @@ export function readUnitAfterName(tokens, nameEnd) {
   return unit
 }
 
+// "No" abbreviates "number" here, but not before a name: "1 no salt added stock cube".
+const isCountSuffix = word => PLACEHOLDER_UNITS.has(word) || word === 'no'
+
+/** Returns whether the clause ends at `index`, or holds only a size or a placeholder from there: "2 large", "2 nos". */
+export function endsCount(tokens, index) {
+  const word = tokens[index]?.word
+  const end = SIZE_WORDS.has(word) || isCountSuffix(word) ? index + 1 : index
+  return end === tokens.length || (end > index && tokens[end].word === ',')
+}
+
 /** Claims the amount at `start`. A number without a unit must fill its clause, unlike the one in "Cocoa, 70% fat". */
 function readClauseAmount(tokens, start) {
   const isIntroducer = token =>
@@ -35,10 +47,11 @@ function readClauseAmount(tokens, start) {
   const amount = readDimensions(tokens, amountIndex) ? null : readSimpleAmount(tokens, amountIndex)
   if (!amount) return null
 
-  const isLastInClause = amount.end === tokens.length || tokens[amount.end].word === ','
+  const isLastInClause = endsCount(tokens, amount.end) || tokens[amount.end].word === ','
   const isCount = isLastInClause && tokens[amountIndex].isNumeric && amount.quantity > 0
   if (!amount.unit && !isCount) return null
-  assignRole(tokens, index, amount.end, ROLES.amount)
+  const hasSuffix = !amount.unit && isCountSuffix(tokens[amount.end]?.word)
+  assignRole(tokens, index, hasSuffix ? amount.end + 1 : amount.end, ROLES.amount)
   return amount.unit ? readSecondAmounts(tokens, amount) : amount
 }
 

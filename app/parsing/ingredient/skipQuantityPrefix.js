@@ -1,10 +1,14 @@
+import { createWordSet } from '../../domain/createWordSet'
 import { readQuantity, readSimpleAmount } from '../../domain/quantities/text/readAmount'
 import { APPROXIMATION_WORDS, PARTITIVE_WORDS, SIZE_WORDS } from '../../domain/quantities/text/vocabulary'
-import { DEGREE_WORDS, PART_WORDS } from './descriptorWords'
+import { DEGREE_WORDS, LABEL_WORDS, PART_WORDS } from './descriptorWords'
 import { ROLES, skipWhile } from './tokenRoles'
 
 const MAX_PART_PREFIX_LENGTH = 8
-const QUALIFIER_WORDS = new Set('~ . : optional up to at least just over under plus packed good additional'.split(' '))
+const MAX_LABEL_LENGTH = 6
+const QUALIFIER_WORDS = createWordSet(
+  '~ . : optional up to at least just over under plus packed good additional between',
+)
 
 const isQualifier = ({ word }) =>
   APPROXIMATION_WORDS.has(word) || QUALIFIER_WORDS.has(word) || SIZE_WORDS.has(word) || DEGREE_WORDS.has(word)
@@ -40,4 +44,11 @@ function skipPartPrefix(tokens) {
 export function skipQuantityPrefix(tokens) {
   if (tokens.length === 0 || tokens[0].isNumeric) return 0
   return skipQualifiers(tokens, 0) ?? skipPartPrefix(tokens) ?? 0
+}
+
+/** Returns `tokens` without an opening label, which belongs to the note: "To serve:", "For the sauce:". */
+export function removeLabel(tokens) {
+  if (!LABEL_WORDS.has(tokens[0]?.word)) return tokens
+  const colonIndex = tokens.slice(0, MAX_LABEL_LENGTH).findIndex(token => token.word === ':')
+  return colonIndex > 0 && colonIndex + 1 < tokens.length ? tokens.slice(colonIndex + 1) : tokens
 }

@@ -1,5 +1,6 @@
 import { singularizeWord } from '../../domain/inflection'
 import { readAmount, startsWithNumber } from '../../domain/quantities/text/readAmount'
+import { ARTICLES } from '../../domain/quantities/text/readNumber'
 import { readUnit } from '../../domain/quantities/text/readUnit'
 import { isFoodWord } from '../ingredient/nameTerm'
 import { isWord, LINKING_WORDS, PORTION_WORDS, SUPPLEMENT_WORDS } from './stepWords'
@@ -7,13 +8,12 @@ import { isWord, LINKING_WORDS, PORTION_WORDS, SUPPLEMENT_WORDS } from './stepWo
 // "1 1/2 fl. oz." has eight tokens.
 const MAX_AMOUNT_TOKEN_COUNT = 8
 const MAX_QUALIFIER_TOKEN_COUNT = 20
-const ARTICLES = ['a', 'an']
 
 /** Returns the longest amount that ends before the token at `end`, with its `start`, or null. */
 function readAmountBefore(tokens, end) {
   for (let start = Math.max(end - MAX_AMOUNT_TOKEN_COUNT, 0); start < end; start += 1) {
     const amount = startsWithNumber(tokens[start]) ? readAmount(tokens, start) : null
-    const isBareArticle = ARTICLES.includes(tokens[start].word) && !amount?.unit
+    const isBareArticle = ARTICLES.has(tokens[start].word) && !amount?.unit
     if (amount?.end === end && !isBareArticle) return { ...amount, start }
   }
   return null

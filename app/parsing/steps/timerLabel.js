@@ -1,4 +1,5 @@
 import { createWordSet } from '../../domain/createWordSet'
+import { tokenize } from '../../domain/quantities/text/tokenize'
 import { isWord } from './stepWords'
 
 const TIMED_VERBS = createWordSet(`
@@ -17,7 +18,6 @@ const OBJECT_END_WORDS = createWordSet(`
 const MAX_OBJECT_WORD_COUNT = 2
 // A verb in the condition is not the action: "bake until starting to brown, about 30 minutes".
 const CONDITION_PATTERN = /\buntil\b[^,;]*,/g
-const WORD_PATTERN = /\p{L}+(?:['’-]\p{L}+)*|\S/gu
 
 function isTimedVerb(word, index, words) {
   if (!TIMED_VERBS.has(word) || ARTICLES.has(words[index - 1])) return false
@@ -34,7 +34,7 @@ function readObject(words, start) {
 
 /** Returns what a duration times ("bake the crust", "simmer") from the `precedingText` in its sentence, or ''. */
 export function getTimerLabel(precedingText) {
-  const words = precedingText.toLowerCase().replace(CONDITION_PATTERN, ',').match(WORD_PATTERN) ?? []
+  const words = tokenize(precedingText.toLowerCase().replace(CONDITION_PATTERN, ',')).map(token => token.text)
   const verbIndex = words.findLastIndex(isTimedVerb)
   return verbIndex < 0 ? '' : [words[verbIndex], ...readObject(words, verbIndex + 1)].join(' ')
 }

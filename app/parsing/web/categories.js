@@ -1,3 +1,4 @@
+import { createLazyValue } from '../../domain/createLazyValue'
 import { normalizeText } from '../../domain/normalizeText'
 import { createWordSource } from '../facts/patterns'
 
@@ -68,15 +69,20 @@ const CATEGORY_WORDS = {
   },
 }
 
-const CATEGORY_BY_WORD = new Map(
-  Object.values(CATEGORY_WORDS)
-    .flatMap(Object.entries)
-    .flatMap(([categoryName, words]) => words.flatMap(word => [word, `${word}s`]).map(word => [word, categoryName])),
+const getCategoryByWord = createLazyValue(
+  () =>
+    new Map(
+      Object.values(CATEGORY_WORDS)
+        .flatMap(Object.entries)
+        .flatMap(([categoryName, words]) =>
+          words.flatMap(word => [word, `${word}s`]).map(word => [word, categoryName]),
+        ),
+    ),
 )
-const CATEGORY_PATTERN = new RegExp(`\\b${createWordSource(CATEGORY_BY_WORD.keys())}`)
+const getCategoryPattern = createLazyValue(() => new RegExp(`\\b${createWordSource(getCategoryByWord().keys())}`))
 
 /** Returns the default category that the free-text `labels` of a page name first, or null. */
 export function suggestCategoryName(labels) {
-  const match = CATEGORY_PATTERN.exec(normalizeText(labels.join(', ')))
-  return match ? CATEGORY_BY_WORD.get(match[0]) : null
+  const match = getCategoryPattern().exec(normalizeText(labels.join(', ')))
+  return match ? getCategoryByWord().get(match[0]) : null
 }

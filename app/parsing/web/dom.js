@@ -1,12 +1,12 @@
-// Elements whose content is not text that a reader of the page sees.
-const HIDDEN_TAG_NAMES = new Set('script style template noscript svg iframe object head select textarea'.split(' '))
+import { createWordSet } from '../../domain/createWordSet'
 
-const BLOCK_TAG_NAMES = new Set(
-  (
-    'address article aside blockquote br dd details div dl dt fieldset figcaption figure footer form h1 h2 h3 h4 h5 ' +
-    'h6 header hr li main nav ol p pre section summary table tr ul'
-  ).split(' '),
-)
+// Elements whose content is not text that a reader of the page sees.
+const HIDDEN_TAG_NAMES = createWordSet('script style template noscript svg iframe object head select textarea')
+
+const BLOCK_TAG_NAMES = createWordSet(`
+  address article aside blockquote br dd details div dl dt fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6
+  header hr li main nav ol p pre section summary table tr ul
+`)
 
 export const isHiddenElement = node => HIDDEN_TAG_NAMES.has(node.name)
 export const isBlockElement = node => BLOCK_TAG_NAMES.has(node.name)

@@ -80,12 +80,36 @@ test.each([
   [createRow(1, 'clove', 'garlic'), 2, '2 cloves garlic'],
   [createRow(2, 'can', 'tomatoes'), 0.5, '1 can tomatoes'],
   [createRow(2, null, 'Eier'), 2, '4 Eier'],
+  [createRow(1, null, 'Zwiebel'), 2, '2 Zwiebel'],
+  [createRow(1, null, 'pomme de terre'), 2, '2 pomme de terre'],
+  [createRow(1, null, 'eggplant'), 2, '2 eggplants'],
+  [createRow(1, null, 'jalapeño'), 2, '2 jalapeños'],
+  [createRow(1, null, 'block tofu'), 2, '2 blocks tofu'],
+  [createRow(1, null, 'apple or pear'), 2, '2 apples or pears'],
 ])('makes %j agree with its amount at scale %d', (row, scale, text) => {
   expect(formatIngredient(row, { scale }).text).toBe(text)
 })
 
 test('rounds once, after scaling and converting', () => {
   expect(formatIngredient(createRow(7, 'oz'), { scale: 1.5, unitSystem: 'metric' }).amount).toBe('300 g')
+})
+
+test('shows a row without an amount as the phrase that was written', () => {
+  const row = { ...createRow(null, null, 'oil', 'for the tin'), sourceText: 'oil for the tin' }
+
+  expect(formatIngredient(row, { scale: 3 })).toMatchObject({ text: 'oil for the tin', note: '' })
+})
+
+test('converts pounds and ounces as one amount', () => {
+  const row = createRow(1, 'lb', 'potatoes', 'plus 2oz')
+
+  expect(formatIngredient(row, { unitSystem: 'metric' })).toMatchObject({ amount: '510 g', note: '' })
+})
+
+test('does not weigh a cooked food as the raw one', () => {
+  const row = createRow(1, 'cup', 'cooked pasta')
+
+  expect(formatIngredient(row, { unitSystem: 'metric', gramsPerCup: 100 }).amount).toBe('240 ml')
 })
 
 describe('note', () => {
@@ -116,6 +140,7 @@ describe('note', () => {
     ['lb', '21-25'],
     ['lb', '16/20'],
     ['cup', 'about 110°F'],
+    ['ml', 'at 40C'],
     ['cup', 'soaked for about 2 hours'],
     ['cup', 'see note 2'],
     ['tbsp', '1 tbsp per batch'],
@@ -130,6 +155,12 @@ describe('note', () => {
       amount: '120 g',
       note: 'sifted',
     })
+  })
+
+  test('supplies the converted amount from among several equivalents', () => {
+    const row = createRow(1, 'cup', 'butter', '2 sticks; 225g')
+
+    expect(formatIngredient(row, { unitSystem: 'metric', gramsPerCup: 227 }).amount).toBe('225 g')
   })
 
   test('does not supply a converted amount that includes an addition', () => {

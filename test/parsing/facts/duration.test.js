@@ -92,3 +92,15 @@ describe('findDurations', () => {
     )
   })
 })
+
+test.each([
+  ['thirty-five minutes', 35],
+  ['twenty five minutes', 25],
+  ['ninety minutes', 90],
+  ['2 weeks', 20_160],
+  ['45:00', 45],
+  ['1 hour 30 cm from the fan', 60],
+  ['1 hour, 15 minutes before the end', 60],
+])('reads the whole of the first duration in %j, and no more', (text, minutes) => {
+  expect(parseDuration(text)).toBe(minutes)
+})

@@ -43,3 +43,10 @@ test('reads entries in any order, with all labels before or all labels after the
     ),
   )
 })
+
+test.each([
+  ['1 250 kcal', { kcal: 1250 }],
+  ['Fat .5g', { fatG: 0.5 }],
+])('reads the whole number in %j', (text, expected) => {
+  expect(parseNutrition(text)).toEqual(expected)
+})

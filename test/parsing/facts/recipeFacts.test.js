@@ -36,3 +36,11 @@ test('reads labelled facts in any order, with any separator', () => {
     }),
   )
 })
+
+test('adds several resting times', () => {
+  expect(parseRecipeFacts('Chill 1 hr, rise 2 hrs').restMin).toBe(180)
+})
+
+test('gives each of two adjacent labels to its own duration', () => {
+  expect(parseRecipeFacts('30 min resting Cook: 40 min')).toMatchObject({ restMin: 30, cookMin: 40 })
+})

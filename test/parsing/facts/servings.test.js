@@ -30,3 +30,16 @@ test('takes the lower end of a range', () => {
     }),
   )
 })
+
+test.each([
+  ['Makes twenty-four', 24],
+  ['makes half a dozen', 6],
+  ['Makes 12 x 50g rolls', 12],
+  ['Enough for 4', 4],
+])('reads the count of %j', (text, servings) => {
+  expect(parseServings(text)).toBe(servings)
+})
+
+test.each(['Makes 500g', '350 ml'])('does not take the measure %j for servings', text => {
+  expect(parseServings(text)).toBeNull()
+})

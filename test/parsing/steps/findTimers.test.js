@@ -39,3 +39,7 @@ test.each([
 ])('labels "%s" as "%s"', (text, expectedLabel) => {
   expect(findTimers(text)[0].label).toBe(expectedLabel)
 })
+
+test('does not take metres for minutes', () => {
+  expect(findTimers('Roll the dough into a 1 m rope.')).toEqual([])
+})

@@ -9,7 +9,10 @@ export const MULTIPLICATION_SIGNS = new Set(['x', '×', '*', 'by'])
 const LENGTH_UNIT_PATTERN = /^(?:inch|inches|in|cm|mm|centimet(?:er|re)s?|millimet(?:er|re)s?|["”″])(?:-|$)/
 const SPELLED_LENGTHS = new Set(['quarter', 'half', 'one', 'two', 'three', 'four', 'six'].map(word => `${word}-inch`))
 const MAX_DIMENSION_COUNT = 3
+// A larger number before "C" is a temperature.
+const MAX_ABBREVIATED_CUP_COUNT = 16
 const REMAINDER_UNITS = new Map([
+  ['kg', 'g'],
   ['lb', 'oz'],
   ['pint', 'floz'],
 ])
@@ -47,7 +50,8 @@ export function readSimpleAmount(tokens, index) {
 
   const hasHyphen =
     DASHES.has(tokens[range.end]?.word) && (isAttached(tokens, range.end) || isAttached(tokens, range.end + 1))
-  const unitMatch = readUnit(tokens, hasHyphen ? range.end + 1 : range.end)
+  const isTemperature = tokens[range.end]?.word === 'c' && range.quantity > MAX_ABBREVIATED_CUP_COUNT
+  const unitMatch = isTemperature ? null : readUnit(tokens, hasHyphen ? range.end + 1 : range.end)
   return {
     quantity: range.quantity,
     quantityMax: range.quantityMax,

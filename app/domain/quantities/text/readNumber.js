@@ -1,4 +1,5 @@
 import { FRACTION_VALUES } from '../fractions'
+import { isMeasureUnit } from '../units'
 import { readUnit } from './readUnit'
 import { isAttached } from './tokenize'
 import { NUMBER_WORD_VALUES } from './vocabulary'
@@ -9,22 +10,25 @@ const MAX_NUMBER_LENGTH = 24
 const INTEGER_PATTERN = /^\d+$/
 const AMBIGUOUS_SEPARATOR_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/
 const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}(?:([.,])\d{3})(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/
-const SLASHES = new Set(['/', '⁄', '∕'])
+const SLASHES = new Set(['/', '⁄', '∕', '\\'])
+const ORDINAL_SUFFIXES = new Set(['th', 'ths', 'rd', 'rds'])
+const THOUSANDFOLD_UNITS = new Set(['g', 'ml', 'mg'])
 const MIXED_NUMBER_JOINERS = new Set(['and', '&', '+', '-', 'et', 'e', 'y'])
-const ARTICLES = new Set(['a', 'an'])
+export const ARTICLES = new Set(['a', 'an'])
 const DOZEN_WORDS = new Set(['dozen', 'doz', 'douzaine', 'docena', 'dutzend', 'duzia'])
 const CONTINUATION_WORDS = new Set([...MIXED_NUMBER_JOINERS, ...ARTICLES, ...DOZEN_WORDS, 'of'])
-const FRACTION_NOUN_VALUES = new Map([
+// Words that multiply the number word before them.
+const FACTORS_BY_WORD = new Map([
   ['thirds', 1 / 3],
   ['quarters', 1 / 4],
+  ['hundred', 100],
 ])
 
 const isInteger = token => token !== undefined && token.isNumeric && INTEGER_PATTERN.test(token.word)
 
 /** "1,250" and "1.250" are thousands of grams or millilitres, and decimals of larger units. */
 function isThousandsSeparator(digits, unitId) {
-  if (unitId === 'g' || unitId === 'ml') return true
-  return unitId !== 'kg' && unitId !== 'l' && digits.includes(',')
+  return isMeasureUnit(unitId) ? THOUSANDFOLD_UNITS.has(unitId) : digits.includes(',')
 }
 
 function parseDigits(tokens, index) {
@@ -44,17 +48,27 @@ function readNumeral(tokens, index) {
 
   const isFraction = SLASHES.has(tokens[index + 1]?.word) && isInteger(tokens[index]) && isInteger(tokens[index + 2])
   const value = parseDigits(tokens, index) / (isFraction ? parseDigits(tokens, index + 2) : 1)
-  return Number.isFinite(value) ? { value, end: index + (isFraction ? 3 : 1), isFraction } : null
+  if (!Number.isFinite(value)) return null
+  if (!isFraction) return { value, end: index + 1, isFraction }
+
+  // "1/4th cup".
+  return { value, end: ORDINAL_SUFFIXES.has(tokens[index + 3]?.word) ? index + 4 : index + 3, isFraction }
+}
+
+/** Returns the factor that `nextWord` applies to `value` ("a half", "three quarters", "two hundred"), or 0. */
+function getFactor(value, nextWord) {
+  const nextValue = NUMBER_WORD_VALUES.get(nextWord)
+  return FACTORS_BY_WORD.get(nextWord) ?? (value === 1 && nextValue < 1 ? nextValue : 0)
 }
 
 function readNumberWord(tokens, index) {
-  const value = NUMBER_WORD_VALUES.get(tokens[index].word)
+  const { word } = tokens[index]
+  const value = NUMBER_WORD_VALUES.get(word)
   if (value === undefined) return null
 
-  // "a half", "one third", "three quarters".
   const nextWord = tokens[index + 1]?.word
-  const nextValue = FRACTION_NOUN_VALUES.get(nextWord) ?? (value === 1 ? NUMBER_WORD_VALUES.get(nextWord) : undefined)
-  if (nextValue < 1) return { value: value * nextValue, end: index + 2, isFraction: true }
+  const twoWordValue = NUMBER_WORD_VALUES.get(`${word}-${nextWord}`) ?? value * getFactor(value, nextWord)
+  if (twoWordValue) return { value: twoWordValue, end: index + 2, isFraction: twoWordValue < 1 }
   return { value, end: index + 1, isFraction: value < 1 }
 }
 

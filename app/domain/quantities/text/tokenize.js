@@ -19,11 +19,14 @@ const NUMERALS = new Set([...'0123456789', ...FRACTION_VALUES.keys()])
 export function tokenize(text) {
   const needsNormalization = UNNORMALIZED_PATTERN.test(text)
   const tokenTexts = text.match(TOKEN_PATTERN) ?? []
+  const tokens = []
   let endOffset = 0
-  return tokenTexts.map(tokenText => {
+  // Without a JIT, a callback or an iterator is much slower than this loop.
+  for (let index = 0; index < tokenTexts.length; index += 1) {
+    const tokenText = tokenTexts[index]
     const startOffset = text.indexOf(tokenText, endOffset)
     endOffset = startOffset + tokenText.length
-    return {
+    tokens[index] = {
       text: tokenText,
       word: needsNormalization ? normalizeText(tokenText) : tokenText,
       isNumeric: NUMERALS.has(text[endOffset - 1]),
@@ -31,7 +34,8 @@ export function tokenize(text) {
       endOffset,
       role: null,
     }
-  })
+  }
+  return tokens
 }
 
 /** Returns true when no space separates the token at `index` from the previous token. */

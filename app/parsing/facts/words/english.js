@@ -1,4 +1,5 @@
 export const ENGLISH = {
+  weeks: ['week', 'weeks'],
   days: ['day', 'days'],
   hours: ['h', 'hr', 'hrs', 'hour', 'hours'],
   minutes: ['m', 'min', 'mins', 'minute', 'minutes'],
@@ -22,6 +23,7 @@ export const ENGLISH = {
     'serves',
     'serve',
     'feeds',
+    'enough for',
     'servings',
     'serving(s)',
     'portions',

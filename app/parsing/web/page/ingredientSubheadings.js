@@ -11,6 +11,8 @@ const STEPS_CLASS_PATTERN = /class=["']?[^"'<>]{0,100}(?:nstruction|irections|et
 const MAX_TAG_LENGTH = 300
 const MAX_SLICE_LENGTH = 60_000
 
+export const isSubheading = line => line.endsWith(':')
+
 /** Returns the markup from the first container with an ingredients class name up to the steps, or an empty string. */
 function sliceIngredientMarkup(html) {
   const bodyIndex = Math.max(0, html.indexOf('<body'))
@@ -38,12 +40,26 @@ export function readGroupedIngredientLines(html) {
   return findLabelledList(splitSections(readPageLines(parseDocument(markup))))?.textLines ?? []
 }
 
+const removeSpaces = text => text.replace(/\s/g, '')
+const startsWithDigit = text => /^[\d¼-¾]/.test(text)
+
+/** Some markup lists only the first group. Returns the rows of the page's further groups, or an empty array. */
+function findOmittedRows(markupLines, pageLines) {
+  const lines = pageLines.slice(pageLines.findIndex(line => !isSubheading(line)))
+  const isFirstGroup =
+    isSubheading(lines[markupLines.length] ?? '') &&
+    markupLines.every((line, index) => removeSpaces(line) === removeSpaces(lines[index]))
+  const rows = isFirstGroup ? lines.slice(markupLines.length).filter(line => !isSubheading(line)) : []
+  // A group as long as the first can be the same list in other units, and one without amounts can be equipment.
+  return rows.length !== markupLines.length && rows.filter(startsWithDigit).length > rows.length / 2 ? rows : []
+}
+
 /**
- * Returns `markupLines` with the sub-headings of `pageLines` inserted, because schema.org has no ingredient groups.
- * They are unchanged when they have sub-headings of their own or when the two lists differ in length.
+ * Returns the markup's `statedLines` with the sub-headings of `pageLines` inserted, because schema.org has no ingredient
+ * groups. They are unchanged when they have sub-headings of their own or when the two lists differ in length.
  */
-export function insertSubheadings(markupLines, pageLines) {
-  const isSubheading = line => line.endsWith(':')
+export function insertSubheadings(statedLines, pageLines) {
+  const markupLines = [...statedLines, ...findOmittedRows(statedLines, pageLines)]
   const rowCount = pageLines.filter(line => !isSubheading(line)).length
   // A lone heading above the whole list is its header, or the recipe's title.
   const hasGroups = pageLines.slice(1).some(isSubheading)

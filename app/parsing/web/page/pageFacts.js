@@ -1,6 +1,7 @@
 import { parseNutrition } from '../../facts/nutrition'
 import { parseRecipeFacts } from '../../facts/recipeFacts'
 import { parseServings } from '../../facts/servings'
+import { getHeaderKind } from '../../text/headers'
 
 const MAX_FACT_LINE_LENGTH = 120
 const MAX_OTHER_WORDS_PER_FACT = 2
@@ -22,7 +23,8 @@ function parseFactText(text, maxOtherWordsPerFact) {
 }
 
 function parseFactLine({ text, hasServingsClass }) {
-  const facts = parseFactText(text, MAX_OTHER_WORDS_PER_FACT)
+  // A header can state a fact too: "You will need (serves 4)".
+  const facts = parseFactText(text, getHeaderKind(text) ? Infinity : MAX_OTHER_WORDS_PER_FACT)
   return !facts && hasServingsClass && COUNT_PATTERN.test(text) ? { servings: parseServings(text) } : facts
 }
 
@@ -33,10 +35,18 @@ function parseFactPair(line, nextLine) {
   return parseFactText(`${line.text}${separator}${nextLine.text}`, 0)
 }
 
+/** Reads a row of labels above a row of values, as a table sets them. */
+function parseFactTable(line, nextLine) {
+  const hasValuesBelow = line.cellTexts?.length > 1 && nextLine?.cellTexts?.length === line.cellTexts.length
+  if (!hasValuesBelow || hasDigit(line)) return null
+  const cellFacts = line.cellTexts.map((label, index) => parseFactText(`${label}: ${nextLine.cellTexts[index]}`, 0))
+  return cellFacts.some(Boolean) ? Object.assign({}, ...cellFacts) : null
+}
+
 function readFactsList(lines) {
   const factsList = []
   for (let index = 0; index < lines.length; index += 1) {
-    const pairFacts = parseFactPair(lines[index], lines[index + 1])
+    const pairFacts = parseFactTable(lines[index], lines[index + 1]) ?? parseFactPair(lines[index], lines[index + 1])
     const facts = pairFacts ?? parseFactLine(lines[index])
     if (facts) factsList.push(facts)
     if (pairFacts) index += 1

@@ -10,6 +10,8 @@ const PAGE_TAG_NAMES = new Set(['html', 'body', 'main', 'article'])
 const INGREDIENTS_CLASS_PATTERN = /ingredi|zutaten/i
 const STEPS_CLASS_PATTERN = /instruction|(?<!flex-)direction|method|steps?(?![a-z])|preparation|zubereitung/i
 const SERVINGS_CLASS_PATTERN = /serv(?:es|ings)|yield|portions?\b|persons?\b/i
+// White space that markup does not use for indentation.
+const CELL_SEPARATOR = '\v'
 const HEADING_PATTERN = /^h[1-6]$/
 const CONTENT_PATTERN = /[\p{L}\d]/u
 
@@ -54,7 +56,10 @@ const isCountField = ({ name, attribs }) =>
   name === 'input' && ['number', 'text'].includes(attribs.type) && /^\d{1,2}$/.test(attribs.value)
 
 // Style sheets, not whitespace, separate table cells and the spans of an amount, a unit and a name.
-const isFollowedByGap = ({ name, next }) => name === 'td' || name === 'th' || (name === 'span' && next?.name === 'span')
+function getSeparator({ name, next }) {
+  if (name === 'td' || name === 'th') return CELL_SEPARATOR
+  return name === 'span' && next?.name === 'span' ? ' ' : ''
+}
 
 /**
  * Returns the visible lines below `root`, without navigation and comments. A line has:
@@ -62,6 +67,7 @@ const isFollowedByGap = ({ name, next }) => name === 'td' || name === 'th' || (n
  * - `listItem` and `listItemDepth`: the enclosing li element;
  * - `role`: 'ingredients', 'steps' or 'mixed' (both) when the class names of an enclosing element say so;
  * - `hasServingsClass`: a class name that means servings, such as an icon's, directly precedes the text;
+ * - `cellTexts`: the text of each cell, when the line is a table row;
  * - `shape`: equal for lines in the same kind of block element at the same depth, such as the rows of one list;
  * - `sharedDepth`: the depth of the innermost element that also holds the previous line.
  */
@@ -107,8 +113,10 @@ export function readPageLines(root) {
       contexts.push(createContext(node, classNames, contexts[contexts.length - 1]))
     },
     exit(node) {
+      if (line && node.name === 'tr')
+        line.cellTexts = line.text.split(CELL_SEPARATOR).slice(0, -1).map(collapseWhitespace)
       if (isBlockElement(node)) endLine()
-      else if (line && isFollowedByGap(node)) line.text += ' '
+      else if (line) line.text += getSeparator(node)
       sharedDepth = Math.min(sharedDepth, contexts.pop().depth - 1)
     },
   })

@@ -1,6 +1,7 @@
 import { parseDocument } from 'htmlparser2'
 import { jsonrepair } from 'jsonrepair'
 import { findElements } from '../dom'
+import { findEndIndex } from '../parsePageDocument'
 
 // The time of jsonrepair is quadratic in the number of errors, so the text that it receives per page is limited.
 const MAX_REPAIRED_LENGTH = 64_000
@@ -9,12 +10,6 @@ const holdsJsonLd = ({ attribs }) => /ld\+json/i.test(attribs.type ?? attribs.na
 // Misconfigured frameworks write the JSON into an attribute of the script, or of a meta element.
 const getJsonText = ({ attribs, children }) => attribs.children ?? attribs.content ?? children[0]?.data ?? ''
 
-/** Returns the index after the first `marker` at or after `startIndex`, or the length of `html`. */
-function findEndIndex(html, marker, startIndex) {
-  const index = html.indexOf(marker, startIndex)
-  return index < 0 ? html.length : index + marker.length
-}
-
 /** Returns the script elements of `html` whose start tag mentions JSON-LD, found by string search, as one document. */
 export function sliceJsonLdScripts(html) {
   let fragment = ''
@@ -22,7 +17,10 @@ export function sliceJsonLdScripts(html) {
   while (startIndex >= 0) {
     const contentIndex = findEndIndex(html, '>', startIndex)
     const endIndex = findEndIndex(html, '>', findEndIndex(html, '</script', contentIndex))
-    if (/ld\S{1,6}json/i.test(html.slice(startIndex, contentIndex))) fragment += html.slice(startIndex, endIndex)
+    const startTag = html.slice(startIndex, contentIndex)
+    // After an odd number of quotes, the ">" is inside an attribute, and the type can follow it.
+    const isCutOff = startTag.split('"').length % 2 === 0
+    if (isCutOff || /ld\S{1,6}json/i.test(startTag)) fragment += html.slice(startIndex, endIndex)
     startIndex = html.indexOf('<script', endIndex)
   }
   return parseDocument(fragment)

@@ -1,5 +1,7 @@
 import fc from 'fast-check'
-import { scaleQuantity } from '../../../app/domain/quantities/scaleQuantity'
+import { scaleAmount } from '../../../app/domain/quantities/scaleAmount'
+
+const scaleQuantity = (quantity, scale, unit = 'g') => scaleAmount({ quantity, unit }, scale).quantity
 
 test('does not round at scale 1', () => {
   expect(scaleQuantity(0.375, 1)).toBe(0.375)
