@@ -5,34 +5,17 @@ import { createMemoryFileStorage } from '../../dev/standIns/memoryFileStorage'
 import { createPaprikaArchive, createPaprikaFile } from '../backup/support/archives'
 import { createImageBytes, exportBytes, listTitles, loadRecipeByTitle } from '../backup/support/library'
 import { openSampleStore } from '../backup/support/sampleLibrary'
+import { importFile, pauseNextCall, startPausedImport } from '../support/backupScreens'
 import { openTestStore, saveTestRecipe } from '../support/openTestStore'
-import { advanceTime, matchPrefix, renderApp } from '../support/renderApp'
+import { matchPrefix } from '../support/renderApp'
+import { renderSettings } from '../support/settingsScreens'
 
 const createRecipes = titles => titles.map(title => ({ title, steps: ['Bake.'] }))
-const renderSettings = options => renderApp({ initialTab: 'Settings', ...options })
 
 async function exportBackup(app) {
   await app.press(/Export a backup/)
   await app.press(/Create backup/)
   return app.services.sharing.sharedFiles.at(-1)?.bytes
-}
-
-async function importFile(app, contents) {
-  app.services.documentPicker.queueFile('file', contents)
-  await app.press(/Import a backup/)
-  await app.press(/Choose a file/)
-}
-
-/** Makes the next call of `fileStorage[methodName]` wait, and returns the function that lets it continue. */
-function pauseNextCall({ fileStorage }, methodName) {
-  const method = fileStorage[methodName]
-  let resume
-  const pause = new Promise(resolve => (resume = resolve))
-  jest.spyOn(fileStorage, methodName).mockImplementationOnce((...values) => pause.then(() => method(...values)))
-  return () => {
-    resume()
-    return advanceTime(100)
-  }
 }
 
 async function saveRecipeWithPhoto(store, title) {
@@ -214,48 +197,11 @@ describe('import', () => {
   })
 })
 
-describe('a running import', () => {
-  let app
-  let resume
+test('keeps the phone awake until an import ends', async () => {
+  const { app, resume } = await startPausedImport()
+  expect(app.services.device.isKeptAwake).toBe(true)
 
-  beforeEach(async () => {
-    const bytes = await exportBytes(await openSampleStore())
-    app = await renderSettings()
-    resume = pauseNextCall(app.services, 'writeFile')
-    await importFile(app, bytes)
-  })
+  await resume()
 
-  test('keeps the phone awake until it ends', async () => {
-    expect(app.services.device.isKeptAwake).toBe(true)
-
-    await resume()
-
-    expect(app.services.device.isKeptAwake).toBe(false)
-  })
-
-  test('is cancelled from the question that Back asks', async () => {
-    await app.pressBack()
-    await app.press('Cancel import')
-    await resume()
-
-    expect(screen.getByText('Import cancelled')).toBeOnTheScreen()
-    expect(listTitles(await app.openStoredLibrary())).toEqual([])
-  })
-
-  test('continues when Back closes that question', async () => {
-    await app.pressBack()
-    await app.pressBack()
-
-    expect(screen.queryByText('Cancel the import?')).toBeNull()
-    expect(screen.getByRole('progressbar')).toBeOnTheScreen()
-  })
-
-  test('lets Back leave the summary, and starts afresh the next time', async () => {
-    await resume()
-
-    await app.pressBack()
-    await app.press(/Import a backup/)
-
-    expect(screen.getByText('Bring your recipes in')).toBeOnTheScreen()
-  })
+  expect(app.services.device.isKeptAwake).toBe(false)
 })

@@ -8,7 +8,7 @@ const DENIED_MESSAGE = "Notifications are off, so timers won't ring"
 const DENIED = { isAllowed: false, isExact: true }
 const RECIPES = [{ title: 'Eggs', steps: ['Boil the eggs for 1 minute.'] }]
 
-async function renderWithTimer(prepareServices) {
+async function renderWithMinuteTimer(prepareServices) {
   const app = await renderCookMode({ recipes: RECIPES })
   prepareServices?.(app.services)
   await app.press('Start 1 min timer')
@@ -28,7 +28,7 @@ test('asks for permission at the first timer, not before', async () => {
 })
 
 test('schedules a notification for the deadline', async () => {
-  const app = await renderWithTimer()
+  const app = await renderWithMinuteTimer()
 
   const [{ title, body, deadline }] = app.services.notifications.scheduled
   expect([title, body]).toEqual(["Time's up", 'Step 1 · boil the eggs\nEggs'])
@@ -36,7 +36,7 @@ test('schedules a notification for the deadline', async () => {
 })
 
 test('withdraws the notification of a paused timer', async () => {
-  const app = await renderWithTimer()
+  const app = await renderWithMinuteTimer()
 
   await app.press(/^Pause/)
 
@@ -44,13 +44,13 @@ test('withdraws the notification of a paused timer', async () => {
 })
 
 test('says that notifications are denied', async () => {
-  await renderWithTimer(denyNotifications)
+  await renderWithMinuteTimer(denyNotifications)
 
   expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen()
 })
 
 test('still shows the alert with notifications denied', async () => {
-  await renderWithTimer(denyNotifications)
+  await renderWithMinuteTimer(denyNotifications)
 
   await advanceTime(MINUTE_MS)
 
@@ -58,7 +58,7 @@ test('still shows the alert with notifications denied', async () => {
 })
 
 test('drops the warning once notifications are allowed in the settings', async () => {
-  const app = await renderWithTimer(denyNotifications)
+  const app = await renderWithMinuteTimer(denyNotifications)
   await app.press(DENIED_MESSAGE)
   AppState.addEventListener.mockClear()
   await app.press('Open settings')
@@ -71,7 +71,7 @@ test('drops the warning once notifications are allowed in the settings', async (
 })
 
 test('leads to the alarm settings when exact alarms are denied', async () => {
-  const app = await renderWithTimer(({ notifications }) => (notifications.permission.isExact = false))
+  const app = await renderWithMinuteTimer(({ notifications }) => (notifications.permission.isExact = false))
 
   await app.press('Timers may ring late')
   await app.press('Open settings')
@@ -83,14 +83,14 @@ describe('with the storage full', () => {
   const fillStorage = ({ database }) => database.failWhen(sql => sql.includes('INSERT'))
 
   test('says that the timer is not saved', async () => {
-    const app = await renderWithTimer(fillStorage)
+    const app = await renderWithMinuteTimer(fillStorage)
 
     expect(screen.getByText("Timers aren't saved — storage full?")).toBeOnTheScreen()
     expect(app.services.toasts).toEqual([{ text: "Couldn't save — storage full?" }])
   })
 
   test('still rings', async () => {
-    const app = await renderWithTimer(fillStorage)
+    const app = await renderWithMinuteTimer(fillStorage)
 
     await advanceTime(MINUTE_MS)
 

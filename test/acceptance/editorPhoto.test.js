@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { openRecipeEditor } from '../support/editorActions'
-
-const FLAN = { title: 'Flan', steps: ['Bake.'] }
+import { FLAN, openRecipeEditor } from '../support/editorActions'
 
 async function addPhoto(app) {
   app.services.imagePicker.queueResult({ uris: [app.services.createPhoto()] })

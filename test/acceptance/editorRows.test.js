@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import {
-  focusInput,
-  getIngredientRows,
-  loadStoredRecipes,
-  openManualEntry,
-  openRecipeEditor,
-} from '../support/editorActions'
+import { focusInput, openManualEntry, openRecipeEditor } from '../support/editorActions'
+import { getIngredientRows } from '../support/screenQueries'
+import { loadStoredRecipes } from '../support/storedRecipes'
 
 const SOUP = { title: 'Soup', ingredients: ['2 leeks', '500 ml stock', '1 onion'], steps: ['Chop.', 'Simmer.'] }
 

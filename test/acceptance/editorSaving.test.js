@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { loadStoredRecipes, openManualEntry, openRecipeEditor } from '../support/editorActions'
+import { openManualEntry, openRecipeEditor } from '../support/editorActions'
 import { advanceTime } from '../support/renderApp'
+import { loadStoredRecipes } from '../support/storedRecipes'
 
 const FLAN = { title: 'Flan', ingredients: ['4 eggs'], steps: ['Bake.'] }
 

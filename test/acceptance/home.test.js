@@ -1,8 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 
-import { getRecipeTitles, getResultTitles } from '../support/getRecipeTitles'
 import { advanceTime, matchPrefix, renderApp } from '../support/renderApp'
+import { getRecipeTitles, getResultTitles } from '../support/screenQueries'
 
 const LEEK_TART = { title: 'Leek tart', ingredients: ['3 leeks', '200 g flour'] }
 const WINTER_SALAD = { title: 'Winter salad', categoryName: 'Side', ingredients: ['1 leek', '2 tomatoes'] }
@@ -16,7 +16,7 @@ const PANCAKES = { title: 'Pancakes', categoryName: 'Breakfast', ingredients: ['
 const RECIPES = [LEEK_TART, WINTER_SALAD, STRAWBERRY_FOOL, PANCAKES]
 
 describe('on a fresh install', () => {
-  test('shows the empty state with the Photo, Web and Manual buttons', async () => {
+  test('shows the empty state with the Photo, Web and Manual buttons (acceptance check 1)', async () => {
     await renderApp()
 
     expect(screen.getByText('Add your first recipe')).toBeOnTheScreen()

@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native'
 
 import { SAMPLE_LINKS } from '../../dev/standIns/fixturePages'
 import { createShareEmitter } from '../../dev/standIns/shareEmitter'
-import { getHeading, importPhotos, loadOnlyRecipe, openAddOption, shareToApp } from '../support/importDriver'
+import { importPhotos, openAddOption, shareToApp } from '../support/importDriver'
 import { pauseRecognition, SOUP_PHOTO, STEW_PHOTO } from '../support/importFixtures'
 import { advanceTime, renderApp } from '../support/renderApp'
+import { getHeading } from '../support/screenQueries'
+import { loadOnlyRecipe } from '../support/storedRecipes'
 
 const RECIPE_TEXT = SOUP_PHOTO.lines.join('\n')
 

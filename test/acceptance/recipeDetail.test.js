@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { loadStoredRecipes } from '../support/editorActions'
 import { renderApp } from '../support/renderApp'
+import { loadStoredRecipes } from '../support/storedRecipes'
 
 async function openRecipe(fields, options) {
   const app = await renderApp({ recipes: [{ title: 'Tart', servings: 4, steps: ['Bake.'], ...fields }], ...options })

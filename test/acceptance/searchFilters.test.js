@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { getResultTitles } from '../support/getRecipeTitles'
 import { matchPrefix, renderApp } from '../support/renderApp'
+import { getResultTitles } from '../support/screenQueries'
 
 const JUNE = new Date(2027, 5, 15, 12)
 const RECIPES = [
@@ -23,7 +23,7 @@ async function selectIngredients(app, names) {
   await app.press(/^Show \d/)
 }
 
-test('combines the ingredient, time and season filters', async () => {
+test('combines the ingredient, time and season filters (acceptance check 9)', async () => {
   const app = await openSearch()
 
   await selectIngredients(app, ['Tomato'])

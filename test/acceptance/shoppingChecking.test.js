@@ -4,7 +4,8 @@ import * as checklistRowModule from '../../app/components/ingredient/ChecklistRo
 import { SAVE_ERROR_MESSAGE } from '../../app/store/attemptWrite'
 import { REORDER_DELAY_MS } from '../../app/store/shopping/Checklist'
 import { advanceTime } from '../support/renderApp'
-import { getCheckbox, getRowLabels, renderList } from '../support/shoppingScreen'
+import { getCheckbox, getRowLabels } from '../support/screenQueries'
+import { renderList } from '../support/shoppingScreen'
 
 const LINES = ['2 leeks', '1 onion', '3 carrots', '6 eggs']
 
@@ -20,13 +21,17 @@ test('ticks a row in place, with a haptic', async () => {
   expect(app.services.haptics.played).toEqual(['selection'])
 })
 
-test('moves a checked row to the bottom of its group', async () => {
+test('moves a checked row to the bottom of its group, and keeps it checked after a restart (acceptance check 11)', async () => {
+  const expectedLabels = ['1 onion', '3 carrots', '2 leeks', '6 eggs']
   const app = await renderList(LINES)
 
   await app.press('2 leeks', 'checkbox')
   await advanceTime(REORDER_DELAY_MS)
+  expect(getRowLabels()).toEqual(expectedLabels)
 
-  expect(getRowLabels()).toEqual(['1 onion', '3 carrots', '2 leeks', '6 eggs'])
+  await app.restart()
+  expect(getRowLabels()).toEqual(expectedLabels)
+  expect(getCheckbox('2 leeks')).toBeChecked()
 })
 
 test('moves no row while a finger is landing on another', async () => {

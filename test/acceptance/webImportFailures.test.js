@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native'
 
 import { SAMPLE_LINKS } from '../../dev/standIns/fixturePages'
-import { getHeading, getIngredientNames, importLink, loadOnlyRecipe } from '../support/importDriver'
+import { importLink } from '../support/importDriver'
 import { createRecipeLines, createRecipePage, failWrites, OFFLINE_MESSAGE } from '../support/importFixtures'
 import { advanceTime, renderApp } from '../support/renderApp'
+import { getHeading, getIngredientNames } from '../support/screenQueries'
+import { loadOnlyRecipe } from '../support/storedRecipes'
 
 const LINK = 'https://example.com/barley-soup'
 const INSECURE_SITE_PATTERN = /may not offer a secure connection/
@@ -22,7 +24,7 @@ async function importOffline(link) {
   return app
 }
 
-test('shows the no-connection message in airplane mode', async () => {
+test('shows the no-connection message in airplane mode (acceptance check 7)', async () => {
   await importOffline(SAMPLE_LINKS.jsonLd)
 
   expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen()

@@ -1,4 +1,4 @@
-import { renderApp } from './renderApp'
+import { advanceTime, renderApp } from './renderApp'
 
 export const MINUTE_MS = 60_000
 
@@ -30,5 +30,23 @@ export async function openCookMode(app, title = TART.title) {
 export async function renderCookMode({ recipes = [TART], ...options } = {}) {
   const app = await renderApp({ recipes, ...options })
   await openCookMode(app, recipes[0].title)
+  return app
+}
+
+export async function renderWithTimer(options) {
+  const app = await renderCookMode(options)
+  await app.press('Start 15 min timer')
+  return app
+}
+
+/** Moves the clock without running the callbacks in between, as in a suspended app. */
+export async function skipTime(durationMs) {
+  jest.setSystemTime(Date.now() + durationMs - 1000)
+  await advanceTime(1000)
+}
+
+export async function renderWithFinishedTimer() {
+  const app = await renderWithTimer()
+  await skipTime(15 * MINUTE_MS)
   return app
 }

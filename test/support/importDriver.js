@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native'
 
-import { advanceTime } from './renderApp'
-
-const SHEET_ANIMATION_MS = 300
+import { SOUP_PHOTO } from './importFixtures'
+import { advanceTime, finishAnimations, renderApp } from './renderApp'
 
 export async function openAddOption(app, name) {
   await app.press('Add a recipe')
   // Home's empty state has buttons with the same names, and the sheet is rendered after it.
   await app.user.press(screen.getAllByRole('button', { name }).at(-1))
-  await advanceTime(SHEET_ANIMATION_MS)
+  await finishAnimations()
 }
 
 export const queuePick = ({ services }, photos) =>
@@ -31,16 +30,22 @@ export async function shareToApp(app, share) {
   await advanceTime(0)
 }
 
-export const getInputValues = label => screen.getAllByLabelText(label).map(input => input.props.value)
+export async function openReview(photo = SOUP_PHOTO) {
+  const app = await renderApp()
+  await importPhotos(app, [photo])
+  return app
+}
 
-export const getIngredientNames = () => getInputValues(/^Ingredient \d+ name$/)
+export async function openQueue(photos) {
+  const app = await renderApp()
+  await importPhotos(app, photos)
+  return app
+}
 
-export const getHeading = name => screen.getByRole('heading', { name })
-
-export const getHomeTab = () => screen.getByRole('tab', { name: 'Home' })
-
-export async function loadOnlyRecipe(app) {
-  const { recipes } = await app.openStoredLibrary()
-  expect(recipes.summaries).toHaveLength(1)
-  return recipes.loadRecipe(recipes.summaries[0].id)
+export async function pasteText(text) {
+  const app = await renderApp()
+  app.services.clipboard.text = text
+  await openAddOption(app, 'Paste recipe text')
+  await app.press('Paste')
+  return app
 }

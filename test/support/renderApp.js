@@ -7,9 +7,13 @@ import { createTestServices } from './createTestServices'
 import { openTestStore, saveTestRecipe } from './openTestStore'
 
 const DEFAULT_DATE = new Date(2027, 0, 15, 12)
+const ANIMATION_TIMEOUT_MS = 500
 
 /** Advances the fake clock and lets pending promises and renders finish. */
 export const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs))
+
+/** Advances the fake clock until every sheet has opened or closed. */
+export const finishAnimations = () => advanceTime(ANIMATION_TIMEOUT_MS)
 
 /** Returns a matcher for an accessible name that starts with `prefix`. */
 export const matchPrefix = prefix => new RegExp(`^${prefix.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`)

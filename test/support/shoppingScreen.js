@@ -1,11 +1,8 @@
-import { act, screen } from '@testing-library/react-native'
+import { act } from '@testing-library/react-native'
 
-import { advanceTime, renderApp } from './renderApp'
+import { advanceTime, finishAnimations, matchPrefix, renderApp } from './renderApp'
+import { getCheckbox } from './screenQueries'
 import { addTypedLines } from './shopping'
-
-export const getCheckbox = name => screen.getByRole('checkbox', { name })
-
-export const getRowLabels = () => screen.queryAllByRole('checkbox').map(row => row.props.accessibilityLabel)
 
 /** Opens the Shopping tab on a list of typed `lines`. */
 export const renderList = lines => renderApp({ prepare: store => addTypedLines(store, lines), initialTab: 'Shopping' })
@@ -19,4 +16,16 @@ export async function pressToastAction(app) {
   const { onPress } = app.services.toasts.at(-1).action
   await act(async () => onPress())
   await advanceTime(0)
+}
+
+export async function chooseRowAction(app, title, rowName = '2 leeks') {
+  await openRowMenu(app, rowName)
+  await app.press(matchPrefix(title))
+  await finishAnimations()
+}
+
+export async function chooseListAction(app, title) {
+  await app.press('List options')
+  await app.press(matchPrefix(title))
+  await finishAnimations()
 }
