@@ -14,7 +14,7 @@ const REFERENCE_HEADER_PATTERN = /^(?:per|pour|pro|por) 100 ?(?:g|ml)$/i
 const YIELD_LABEL_PATTERN = /^(?:serv|yield|makes)/i
 const YIELD_VALUE_PATTERN = /^\d+ \p{L}+$/u
 
-const LABEL_CELL_PATTERN = /(?:(?:total|saturated|sat\.?) (?=fat|carb))?\p{L}+(?: time)?(?: ?\(\p{L}+\))?/giu
+const LABEL_CELL_PATTERN = /(?:(?:total|saturated|sat\.?) (?=fat|carb))?[a-zß-ÿ]+(?: time)?(?: ?\([a-z]+\))?/gi
 const VALUE_CELL_PATTERN = /\d[\d.,]*(?: ?\p{L}+)?/gu
 // "1 hr 10 mins" and "2151 kJ / 514 kcal" are one value each.
 const COMPOUND_VALUE_PATTERN = /\d ?(?:h|hrs?|hours?|kj|to)\b|[/-]/i

@@ -6,7 +6,7 @@ const MAX_RUNNING_HEAD_WORD_COUNT = 6
 const PAGE_NUMBER_PATTERN = /^\d{1,3}(?![.)\d/])[\W\d]+\p{Lu}\p{L}{2}|^\p{Lu}.*\p{L}{3}\W+\d{2,3}$|\p{L} ?[|·•] ?\d$/u
 const MIN_PRICE_COUNT = 4
 const PRICE_PATTERN = /(?:^|[\s$£€])\d+[.,]\d\d(?: ?€| [A-Z])?$/
-const SUM_PATTERN = /^(?:sub-?)?(?:total|summe|totale|totaal)(?! \p{L}{3})/iu
+const SUM_PATTERN = /^(?:sub-?)?(?:total|summe|totale|totaal)(?! [a-z]{3})/i
 
 /** Returns whether `text` is a speck, an ornament or a page number, and not a word. */
 export function isStrayMark(text) {

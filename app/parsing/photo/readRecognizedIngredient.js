@@ -48,7 +48,7 @@ const MAX_PLAUSIBLE_COUNT = 50
 // A fraction is often read as a 2 or a 4, and then the unit or the name does not agree with it.
 const SINGULAR_AFTER_PLURAL_PATTERN = /^(?:[24]|\d\d) ?(?:cup|teaspoon|tablespoon|pound) /i
 const PLURAL_AFTER_ONE_PATTERN = /^1 ?(?:cups|teaspoons|tablespoons|pounds|ounces)\b/i
-const MALFORMED_NUMBER_PATTERN = /^\d \d \p{L}|^0\d/u
+const MALFORMED_NUMBER_PATTERN = /^\d \d \p{L}|^0\d|^\d, |^(?:\d )?\d\/[5679]/u
 const IMPLAUSIBLE_PATTERNS = [SINGULAR_AFTER_PLURAL_PATTERN, PLURAL_AFTER_ONE_PATTERN, MALFORMED_NUMBER_PATTERN]
 const MISREAD_MEASURE_PATTERN = new RegExp(` (?:${FRACTION_SHAPE}|y) ?${FRACTIONAL_UNITS}`)
 

@@ -1,19 +1,20 @@
 // Misread characters whose correction is certain, so that they need no warning. Each is [pattern, replacement].
+// The patterns list Latin letters, the only ones recognized, because \p{L} is slow to compile.
 const BULLET_REPAIRS = [
   // Recognition reads a bullet or a checkbox as a symbol, or as a letter of the same shape.
-  [/^(?![.,]5)[.,:;~«»°¢©®=_>][-~]?(?: +|(?=\p{Lu}|[\d%¼-¾] ?\p{L}|\p{Ll}{3}))/u, '• '],
-  [/^(?:[eoQJ©[]|[[UCLO0]?[O0]\)?|\(\)|[[CLO0][IJ\]]) +(?=[\d%¼-¾]|\p{Lu}\p{Ll})/u, '• '],
+  [/^(?![.,]5)[.,:;~«»°¢©®=_>][-~]?(?: +|(?=[A-ZÀ-Þ]|[\d%¼-¾] ?[A-Za-zà-ÿ]|[a-zà-ÿ]{3}))/, '• '],
+  [/^(?:[eoQJ©[]|[[UCLO0]?[O0]\)?|\(\)|[[CLO0][IJ\]]) +(?=[\d%¼-¾]|[A-ZÀ-Þ][a-zà-ÿ])/, '• '],
   [/^C(?=\d )/, '• '],
 ]
 
 const UNIT_REPAIRS = [
-  [/(?<!\p{L})([kK])eal(?=s?\b)/gu, '$1cal'],
-  [/(?<![\p{L}])[I|]b(?=s?\b)/gu, 'lb'],
+  [/(?<![a-z])([kK])eal(?=s?\b)/g, '$1cal'],
+  [/(?<![A-Za-z])[I|]b(?=s?\b)/g, 'lb'],
   [/(?<=\d )1b(?=s?\b)/g, 'lb'],
-  [/(?<=\d ?)m[!I1|](?![\p{L}\d])/gu, 'ml'],
+  [/(?<=\d ?)m[!I1|](?![\wà-ÿ])/g, 'ml'],
   [/(?<=[\d%] ?)d[iI!1](?= )/g, 'dl'],
   [/(?<=\d ?)0[zZ]\b/g, 'oz'],
-  [/(?<!\p{L})([tT])[ho]sp(?=s?\b)/gu, '$1bsp'],
+  [/(?<![A-Za-z])([tT])[ho]sp(?=s?\b)/g, '$1bsp'],
   [/(?<=\d)¢g?/g, 'g'],
 ]
 
@@ -24,23 +25,23 @@ const LIQUID = '(?:of|de|milk|water|stock|broth|cream|juice|wine|oil)\\b'
 
 const DIGIT_REPAIRS = [
   // The period of a step number.
-  [/(?<=^\d{1,2}),(?= \p{Lu}\p{Ll})/u, '.'],
+  [/(?<=^\d{1,2}),(?= [A-ZÀ-Þ][a-zà-ÿ])/, '.'],
   // A leading 1.
   [new RegExp(`${LINE_START}(?:[lI](?=\\d)|[lI|!](?=/\\d|[¼-¾]| \\d/))`), '1'],
   [new RegExp(`${LINE_START}(?:[lIL|!] ?(?=${MEASURE})|l(?=[A-Z][a-z])|l (?!${LIQUID})(?=[A-Za-z]))`), '1 '],
   // A fraction whose denominator survived, and one that is marked as a fraction for readRecognizedIngredient.
-  [/(?<![\p{L}\d])(?:1?%|[¥VY])([2348])(?= \p{L})/gu, '1/$1'],
-  [/^[YV][ae]?(?=(?:tsp|tbsp|cup)\b)/, '% '],
+  [/(?<!\w)(?:1?%|[¥VY])([2348])(?= [A-Za-z])/g, '1/$1'],
+  [/^[YV][ae]?(?=(?:tsp|tbsp|cup|teaspoon|tablespoon)\b)/, '% '],
   // Zeros, but not the degree sign of "180o C".
   [/(?<=\b\d{1,3})[oO]{1,2}(?! [CF]\b)(?=\d|[ °]|$|(?:g|ml|min|mins)\b)/g, letters => '0'.repeat(letters.length)],
   [/(?<=\b(?:serves|makes|feeds|prep|cook|total|time|in):? ?)[lI](?=\d| ?(?:h|hr|hour)\b)/gi, '1'],
 ]
 
 const WORD_REPAIRS = [
-  [/(?<=\b(?:bow|coo|oi|boi|unti|wel|smal|al))!(?= \p{Ll}|[.,]|$)/gu, 'l'],
-  [/(?<=\p{Ll} )I(?=['’][aeiouh])/gu, 'l'],
+  [/\b(bow|coo|oi|boi|unti|wel|smal|al)!(?= [a-z]|[.,]|$)/g, '$1l'],
+  [/(?<=[a-zà-ÿ] )I(?=['’][aeiouh])/g, 'l'],
   // Spaces after punctuation.
-  [/(?<=\p{L}[,;])(?=[\p{L}\d])|(?<=\p{Ll}{2}\.)(?=\p{Lu}\p{Ll})/gu, ' '],
+  [/([A-Za-zà-ÿ][,;](?=[\wà-ÿ])|[a-zà-ÿ]{2}\.(?=[A-ZÀ-Þ][a-zà-ÿ]))/g, '$1 '],
 ]
 
 const REPAIRS = [...UNIT_REPAIRS, ...DIGIT_REPAIRS, ...WORD_REPAIRS]

@@ -43,7 +43,7 @@ const WRAP_EVIDENCE = [
   [1, (line, row) => line.followsFullLine && row.at(-1).text.length >= MIN_WRAPPED_LENGTH],
   [-1.5, (line, row) => !line.followsFullLine && !(line.isTight && isIndented(line, row))],
   [1, line => line.startsLowercase],
-  [3, line => /^\((?!optional\) \S|\d[^()]*\) \p{L})/iu.test(line.text)],
+  [3, line => /^\((?![oO]ptional\) \S|\d[^()]*\) \S)/.test(line.text)],
   [
     3,
     line =>
@@ -65,9 +65,7 @@ const WRAP_EVIDENCE = [
   [
     2.5,
     (line, row) =>
-      (line.followsFullLine || line.isTight) &&
-      !line.startsWithAmount &&
-      isCompoundFood(row.at(-1).words.at(-1), line.words[0]),
+      line.followsFullLine && !line.startsWithAmount && isCompoundFood(row.at(-1).words.at(-1), line.words[0]),
   ],
   [4, (line, row) => line.followsFullLine && TRAILING_AMOUNT_PATTERN.test(row.at(-1).text)],
   [3, line => /^\([^()]*\)$/.test(line.text)],
@@ -78,6 +76,7 @@ const WRAP_EVIDENCE = [
 
 function continuesRow(line, row, list) {
   if (hasMarker(line) || startsBlock(line) || row.length >= MAX_ROW_LINE_COUNT) return false
+  if (list.isBulleted && line.text.endsWith(':')) return false
   if (row[0].sectionTitle && !row[0].isOpenEnded) return false
   if (line.sectionTitle && !line.startsLowercase && !row.at(-1).isOpenEnded && !isIndented(line, row)) return false
   if (line.amountCell && row.some(rowLine => rowLine.amountCell)) return false
@@ -98,11 +97,14 @@ function isPlainHeading(row, nextLine, list) {
 
 function getSubheading(row, nextRow, list) {
   const [line] = row
-  if (line.sectionTitle && row.length === 1 && !line.amountCell && !(line.hasBullet && !nextRow))
-    return line.sectionTitle
+  // "- Pastry" is an ingredient, and "- For the pastry" a sub-heading.
+  const isListItem = line.hasBullet && (!nextRow || !/[ :]/.test(line.text))
+  if (line.sectionTitle && row.length === 1 && !line.amountCell && !isListItem) return line.sectionTitle
 
   const text = joinRow(row, 'text')
-  if (!nextRow || line.hasBullet || /\p{N}/u.test(text)) return null
+  if (!nextRow || line.hasBullet) return null
+  if (list.isBulleted && text.endsWith(':')) return text.slice(0, -1)
+  if (/\p{N}/u.test(text)) return null
 
   const isEmphasized = (line.isAllCapitals && !nextRow[0].isAllCapitals) || line.isMarkdownHeading
   return isEmphasized || isPlainHeading(row, nextRow[0], list) ? text : null

@@ -1,4 +1,4 @@
-import { continuesSentence, hasMarker, isMeasured, startsBlock } from './linePredicates'
+import { continuesCapitals, continuesSentence, hasMarker, isMeasured, startsBlock } from './linePredicates'
 import { sumEvidence } from './evidence'
 import { EVIDENCE_BY_ROLE, MAX_HEADING_WORD_COUNT, MIN_HEADING_FONT_SCALE } from './roleEvidence'
 
@@ -40,6 +40,12 @@ function isRecipeHeading(line, index, lines) {
   return lines[nextIndex]?.headerKind === 'ingredients' && (isStyled || lines[nextIndex].breakBefore !== 'column')
 }
 
+function precedesFacts(line, index, lines) {
+  const isWrapped = index + 1 < lines.length && continuesCapitals(lines[index + 1], line)
+  const nextLine = lines[index + (isWrapped ? 2 : 1)]
+  return isShortPhrase(line) && nextLine?.role === 'facts' && !startsBlock(nextLine)
+}
+
 function extendPaths(paths, line, switchCost) {
   const evidenceFactor = switchCost === SWITCH_COSTS.withinSentence ? WRAPPED_LINE_FACTOR : 1
   return ROLES.map(role => {
@@ -62,8 +68,7 @@ export function classifyLines(markedLines) {
     ...(isRecipeHeading(line, index, markedLines) && { role: 'other', isRecipeHeading: true }),
     isFirst: line === firstLine,
     precedesAmounts: index < firstAmountIndex,
-    precedesFacts:
-      isShortPhrase(line) && markedLines[index + 1]?.role === 'facts' && !startsBlock(markedLines[index + 1]),
+    precedesFacts: precedesFacts(line, index, markedLines),
   }))
 
   let paths = [{ role: 'other', score: 0 }]

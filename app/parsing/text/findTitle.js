@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../../domain/limits'
 import { findServings } from '../facts/servings'
-import { continuesSentence, isListLine, startsBlock } from './linePredicates'
+import { continuesCapitals, continuesSentence, isListLine, startsBlock } from './linePredicates'
 import { sumEvidence } from './evidence'
 import { joinWrappedText, splitIntoRuns } from './sequences'
 
@@ -45,7 +45,7 @@ function continuesTitle(line, previousLine) {
   const maxRatio = line.followsFullLine && line.words.length <= 2 ? MAX_SHORT_LINE_FONT_RATIO : MAX_WRAPPED_FONT_RATIO
   const isSameSize = Math.max(...fontScales) / Math.min(...fontScales) < maxRatio
   const isAdjacent = line.index === previousLine.index + 1 && !startsBlock(line) && !line.isMarkdownHeading
-  const isWrappedCapitals = line.isAllCapitals && previousLine.isAllCapitals && line.followsFullLine
+  const isWrappedCapitals = continuesCapitals(line, previousLine)
   return isAdjacent && isSameSize && (Math.min(...fontScales) >= MIN_WRAPPED_FONT_SCALE || isWrappedCapitals)
 }
 

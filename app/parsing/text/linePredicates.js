@@ -21,6 +21,10 @@ export function continuesSentence(line, previousLine) {
   return line.startsLowercase && (line.followsFullLine || (line.breakBefore === 'column' && !previousLine.endsSentence))
 }
 
+/** Returns whether `line` is the rest of a heading in capitals. */
+export const continuesCapitals = (line, previousLine) =>
+  line.isAllCapitals && previousLine.isAllCapitals && line.followsFullLine && !line.factCertainty
+
 export function startsParagraph(line, previousLine) {
   if (line.index !== previousLine.index + 1 || startsBlock(line)) return true
   return !continuesSentence(line, previousLine) && (line.breakBefore !== null || !line.followsFullLine)

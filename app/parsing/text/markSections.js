@@ -20,10 +20,13 @@ function continuesParagraph(line, previousLine) {
 }
 
 function getFixedRole(line, previousLine) {
-  if (line.headerKind && !(line.startsLowercase && line.endsSentence)) return 'header'
+  // A numbered step stays a step, even "5. Tip: do not stir".
+  const isNumbered = line.stepNumber !== null
+  if (line.headerKind && !(isNumbered && line.headerKind === 'notes') && !(line.startsLowercase && line.endsSentence))
+    return 'header'
   if (previousLine?.role === 'note' && previousLine.section !== 'notes' && continuesParagraph(line, previousLine))
     return 'note'
-  if (startsInlineNote(line)) return 'note'
+  if (!isNumbered && startsInlineNote(line)) return 'note'
 
   const followsNutrition =
     !startsBlock(line) && (previousLine?.role === 'nutrition' || previousLine?.section === 'nutrition')
@@ -34,7 +37,7 @@ function getFixedRole(line, previousLine) {
 
   const isWrapped = !startsBlock(line) && continuesSentence(line, previousLine)
   const continuesClutter = isWrapped && previousLine.role === 'clutter'
-  return continuesClutter || (line.stepNumber === null && isClutter(line.text, isWrapped)) ? 'clutter' : null
+  return continuesClutter || (!isNumbered && isClutter(line.text, isWrapped)) ? 'clutter' : null
 }
 
 function endsSection(line, previousLine, lastNumberedLine) {

@@ -7,7 +7,7 @@ export const MAX_HEADING_WORD_COUNT = 10
 const MAX_SHORT_WORD_COUNT = 6
 const MAX_NAME_WORD_COUNT = 10
 const MAX_MATCH_COUNT = 3
-const TITLE_CASE_PATTERN = /^\p{Lu}\S*(?: \p{Lu}\S*| \S{1,4})* \p{Lu}[^\s.]*$/u
+const TITLE_CASE_PATTERN = /^\p{Lu}\S*(?: \p{Lu}\S*| [^\s\p{Lu}]\S{0,3})* \p{Lu}[^\s.]*$/u
 
 // "sea salt and freshly ground black pepper" is long, but has nothing of a sentence.
 const isLongName = line =>
@@ -27,6 +27,7 @@ const isDishName = line =>
 
 const INGREDIENT_EVIDENCE = [
   [2, line => line.section === 'ingredients'],
+  [3, line => line.section === 'ingredients' && line.hasBullet && !line.startsWithInstruction && !line.endsSentence],
   [3, line => line.startsWithMeasure || line.amountCell],
   [1.5, line => line.startsWithAmount && line.hasFood],
   [3, line => line.amountCell === null && line.hasFood],

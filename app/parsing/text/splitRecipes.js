@@ -1,4 +1,4 @@
-import { hasRole, startsBlock } from './linePredicates'
+import { continuesCapitals, hasRole, startsBlock } from './linePredicates'
 import { MAX_HEADING_WORD_COUNT, MIN_HEADING_FONT_SCALE } from './roleEvidence'
 import { splitIntoRuns } from './sequences'
 
@@ -14,7 +14,7 @@ function isHeading(line, previousLine, titleFontScale) {
 
   const isLarge = line.fontScale >= Math.max(MIN_HEADING_FONT_SCALE, titleFontScale * MIN_FONT_SCALE_RATIO)
   if (isLarge) return line.breakBefore !== null
-  if (previousLine.role === 'ingredient') return false
+  if (previousLine.role === 'ingredient' || continuesCapitals(line, previousLine)) return false
   return line.isRecipeHeading || (line.precedesFacts && (line.isAllCapitals || previousLine.role !== 'other'))
 }
 

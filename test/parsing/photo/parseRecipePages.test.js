@@ -165,6 +165,27 @@ describe('tables', () => {
     expect(draft.ingredients.map(row => row.warningCode)).toEqual(['amount-missing', null, null])
   })
 
+  test('joins a column of units to the column of numbers', () => {
+    const draft = parsePage(
+      typesetColumn(['400', '2', '50']),
+      typesetColumn(['g', 'tbsp', 'ml'], { x: 8 }),
+      typesetColumn(['potatoes', 'olive oil', 'cream'], { x: 18 }),
+    )
+
+    expect(getIngredientTexts(draft)).toEqual(['400 g potatoes', '2 tbsp olive oil', '50 ml cream'])
+  })
+
+  test('takes the nutrients per serving and not per 100 g', () => {
+    const { nutrition } = parsePage(
+      typesetRecipe(),
+      typesetColumn(['Calories', 'Protein'], { y: 12 }),
+      typesetColumn(['Per 100 g', '153', '7 g'], { x: 14, y: 11 }),
+      typesetColumn(['Per serving', '538', '27 g'], { x: 30, y: 11 }),
+    )
+
+    expect(nutrition).toMatchObject({ kcal: 538, proteinG: 27 })
+  })
+
   test('pairs nutrients with the values beside them', () => {
     const draft = parsePage(
       typesetRecipe(),

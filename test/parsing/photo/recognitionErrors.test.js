@@ -42,7 +42,7 @@ test.each([
   expect(parseRow(line).warningCode).toBe('amount-doubtful')
 })
 
-test.each(['tsp ground cumin', 'medium onion', 'l milk', 'Up to y cup water'])(
+test.each(['tsp ground cumin', 'medium onion', 'onions, chopped', 'l milk', 'Up to y cup water'])(
   'marks the amount of "%s" as missing',
   line => {
     expect(parseRow(line)).toMatchObject({ quantity: null, warningCode: 'amount-missing' })
@@ -55,6 +55,10 @@ test.each(['12 tomatoes', '14 oz tomatoes', 'Pinch of salt', 'Salt and pepper', 
     expect(parseRow(line).warningCode).toBeNull()
   },
 )
+
+test.each(['2 lemon', '2/5 cup raisins', '1, teaspoon cinnamon'])('doubts the amount of %j', line => {
+  expect(parseRow(line).warningCode).toBe('amount-doubtful')
+})
 
 test('keeps the line as read in sourceText', () => {
   expect(parseRow('% Ib potatoes').sourceText).toBe('% Ib potatoes')
