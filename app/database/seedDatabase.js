@@ -41,20 +41,24 @@ async function seedCategories(connection, createId) {
   await upsertCategories(connection, categories)
 }
 
-/** Brings the stored ingredients up to date with `catalogue`. An unchanged catalogue writes nothing. */
+/** Brings the stored ingredients up to date with `catalogue` and returns them. An unchanged catalogue writes nothing. */
 export async function seedIngredients(connection, catalogue) {
   const ingredients = await selectIngredients(connection)
+  const updates = findCatalogueUpdates(catalogue, ingredients)
+  if (updates.length === 0) return ingredients
+
   try {
-    await upsertIngredients(connection, findCatalogueUpdates(catalogue, ingredients))
+    await upsertIngredients(connection, updates)
   } catch (error) {
     // On a full disk the previous catalogue still opens the library, and the next start-up repeats the update.
     if (ingredients.length === 0) throw error
   }
+  return selectIngredients(connection)
 }
 
-/** Prepares the database at each start-up. Only a failure of the first launch's writes rejects. */
+/** Prepares the database at each start-up and returns its ingredients. Only the first launch needs a write to succeed. */
 export async function seedDatabase(connection, { catalogue, createId }) {
   await seedCategories(connection, createId)
   await deleteUnusedIngredients(connection).catch(() => {})
-  await seedIngredients(connection, catalogue)
+  return seedIngredients(connection, catalogue)
 }

@@ -66,8 +66,8 @@ export class RootStore {
 
   async #load() {
     const { createId } = this.services
-    await this.database.run(connection => seedDatabase(connection, { catalogue, createId }))
-    this.#setLibrary(await this.database.run(selectLibrary))
+    const ingredients = await this.database.run(connection => seedDatabase(connection, { catalogue, createId }))
+    this.#setLibrary(await this.database.run(connection => selectLibrary(connection, ingredients)))
     await this.shopping.checklist.mergeAndRefresh()
     await detachInterruptedEditor(this)
     for (const store of [this.images, this.search, this.cooking, this.timers, this.imports]) await store.load()

@@ -1,5 +1,5 @@
 import { Database } from '../../app/database/Database'
-import { selectIngredients, upsertIngredients } from '../../app/database/ingredientRepository'
+import { upsertIngredients } from '../../app/database/ingredientRepository'
 import { seedIngredients } from '../../app/database/seedDatabase'
 import { createTestServices } from '../support/createTestServices'
 import { openTestStore } from '../support/openTestStore'
@@ -18,8 +18,7 @@ const createEntry = (name, fields) => ({
 async function updateCatalogue(ingredients, catalogue) {
   const database = await Database.open((await createTestServices()).openDatabase)
   await database.run(connection => upsertIngredients(connection, ingredients))
-  await database.run(connection => seedIngredients(connection, catalogue))
-  return database.run(selectIngredients)
+  return database.run(connection => seedIngredients(connection, catalogue))
 }
 
 test('seeds the default categories and no recipe on first launch', async () => {
