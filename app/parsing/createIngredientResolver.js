@@ -1,5 +1,6 @@
 import { DEFAULT_SHOPPING_CATEGORY } from '../domain/shoppingCategories'
 import { normalizeIngredientName } from './ingredient/ingredientName'
+import { matchRow } from './ingredient/matchRow'
 
 /**
  * Links written names to ingredients for one transaction. An unknown name becomes a new all-year ingredient, once;
@@ -8,11 +9,11 @@ import { normalizeIngredientName } from './ingredient/ingredientName'
 export function createIngredientResolver({ matchIngredient, createId }) {
   const createdIngredientsByName = new Map()
 
-  function resolveIngredient({ name: writtenName, note, unit, quantity }) {
-    // A count without a size is of medium pieces, which tells "1 pepper" from "pepper, to taste".
-    const knownIngredient = matchIngredient(writtenName, note ?? (quantity && !unit ? 'medium' : null), unit)
+  function resolveIngredient(row) {
+    const knownIngredient = matchRow(row, matchIngredient)
     if (knownIngredient) return knownIngredient
 
+    const { name: writtenName, note, unit } = row
     const name = normalizeIngredientName(writtenName, note, unit)
     if (!createdIngredientsByName.has(name)) {
       const trimmedName = writtenName.trim()

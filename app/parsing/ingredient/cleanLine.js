@@ -1,5 +1,5 @@
-// Text that is not printable Latin-1 with single spaces, or that has a spaced thousand.
-const IRREGULAR_TEXT_PATTERN = /[^ -~¡-¬®-ÿ]|[¹²³]| {2}| 000/
+// Printable Latin-1 without the no-break space, the soft hyphen and superscripts.
+const REGULAR_TEXT_PATTERN = /^[ -~¡-¬®-±´-¸º-ÿ]*$/
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u2060\ufe0f\ufeff]/g
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g
 const TYPESET_FRACTION_PATTERN = /([⁰¹²³⁴-⁹]{1,2})[⁄/]([₀-₉\d]{1,2})/g
@@ -22,7 +22,7 @@ const PARENTHESIZED_SPOON_PATTERN = /\((?:de )?(sopa|chá)\)/
 
 /** Returns `text` with plain digits and single spaces. */
 export function normalizeCharacters(text) {
-  if (!IRREGULAR_TEXT_PATTERN.test(text)) return text
+  if (REGULAR_TEXT_PATTERN.test(text) && !text.includes('  ') && !text.includes(' 000')) return text
   return text
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(FULL_WIDTH_PATTERN, characters => characters.normalize('NFKC'))

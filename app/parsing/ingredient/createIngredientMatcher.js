@@ -4,12 +4,6 @@ import { EXCLUDED_CATEGORIES_BY_FORM } from './matchingWords'
 import { getNameReadings } from './nameReadings'
 import { createTerm } from './nameTerm'
 
-const SEASONING_UNITS = new Set(['tsp', 'pinch', 'dash'])
-const SEASONING_FORMS = ['dried', 'ground']
-const FRESH_NOTE_PATTERN = /leaves|sprig|chiffonade|paste|root/i
-// A teaspoon of these is as often fresh as dried.
-const FRESH_BY_DEFAULT_IDS = new Set(['garlic', 'onion', 'parsley', 'chive', 'mushroom'])
-
 // A matcher is rebuilt whenever one ingredient is added or replaced, so the terms of the others are reused.
 const termsByIngredient = new WeakMap()
 
@@ -57,12 +51,6 @@ function findIngredient(candidatesByKey, term, rowDescriptors) {
   return bestIngredient
 }
 
-/** "1 tsp ginger" is the dried spice. Any descriptor, such as "fresh" or "grated", keeps the fresh `ingredient`. */
-function findDriedForm(candidatesByKey, term, ingredient) {
-  const hasDriedForm = ingredient.shoppingCategory === 'vegetables' && !FRESH_BY_DEFAULT_IDS.has(ingredient.id)
-  return hasDriedForm && term.descriptors.length === 0 ? findIngredient(candidatesByKey, term, SEASONING_FORMS) : null
-}
-
 /**
  * Returns `matchIngredient(name, note, unit)`, which gives the element of `ingredients` that a row denotes, or null.
  * Every word of `name` must be a descriptor or belong to the ingredient's name or alias. `note` and `unit` are
@@ -76,11 +64,9 @@ export function createIngredientMatcher(ingredients) {
 
     const candidatesByKey = getCandidatesByKey()
     const rowDescriptors = getRowDescriptors(note, unit)
-    const isSeasoning = SEASONING_UNITS.has(unit) && rowDescriptors.length === 0 && !FRESH_NOTE_PATTERN.test(note ?? '')
     for (const words of getNameReadings(name)) {
-      const term = createTerm(words)
-      const ingredient = findIngredient(candidatesByKey, term, rowDescriptors)
-      if (ingredient) return (isSeasoning && findDriedForm(candidatesByKey, term, ingredient)) || ingredient
+      const ingredient = findIngredient(candidatesByKey, createTerm(words), rowDescriptors)
+      if (ingredient) return ingredient
     }
     return null
   }

@@ -1,5 +1,6 @@
 import { removeFloatingPointError } from '../../domain/quantities/roundQuantity'
 import {
+  DASHES,
   isRemainder,
   readAmount,
   readDimensions,
@@ -7,12 +8,14 @@ import {
   skipRangeSeparator,
   startsWithNumber,
 } from '../../domain/quantities/text/readAmount'
+import { RANGE_WORDS } from '../../domain/quantities/text/vocabulary'
 import { convertQuantity, getUnit, isMeasureUnit } from '../../domain/quantities/units'
 import { assignRole, ROLES } from './tokenRoles'
 
 const EQUIVALENT_SEPARATORS = new Set(['/', '|', '=', 'or'])
 const ADJUSTMENT_WORDS = new Set(['plus', '+', 'and', '&', 'minus', 'less'])
 const LINK_WORDS = new Set([...EQUIVALENT_SEPARATORS, ...ADJUSTMENT_WORDS])
+const SECOND_AMOUNT_STARTS = new Set([...LINK_WORDS, ...DASHES, ...RANGE_WORDS])
 
 /** Reads a mass, a volume or a length at `index`. Returns `{ end }` or null. */
 function readMeasurement(tokens, index) {
@@ -73,6 +76,9 @@ function readSecondAmount(tokens, amount, isFirst) {
  * amount wins and the others join the note, except the upper end of a range.
  */
 export function readSecondAmounts(tokens, firstAmount) {
+  if (!SECOND_AMOUNT_STARTS.has(tokens[firstAmount.end]?.word) && !tokens[firstAmount.end]?.isNumeric)
+    return firstAmount
+
   let amount = firstAmount
   for (;;) {
     const extendedAmount = readSecondAmount(tokens, amount, amount === firstAmount)

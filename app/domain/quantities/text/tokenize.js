@@ -7,8 +7,8 @@ const NUMBER = '\\d+(?:[.,]\\d+)*|\\B\\.\\d+'
 const ELIDED_PARTITIVE = "d['’]"
 const COMPOUND_WORD = `${LETTER}+(?:['’-]${LETTER}+)*`
 const TOKEN_PATTERN = new RegExp(`${ELIDED_PARTITIVE}|${COMPOUND_WORD}|${NUMBER}|\\S`, 'g')
-// A capital or a non-ASCII character. Most lines have neither, and skip the normalization of each token.
-const UNNORMALIZED_PATTERN = /[^ -@[-~]/
+// Fractions and ASCII without capitals. Most lines are, and skip the normalization of each token.
+const NORMALIZED_TEXT_PATTERN = /^[ -@[-~¼-¾]*$/
 const NUMERALS = new Set([...'0123456789', ...FRACTION_VALUES.keys()])
 
 /**
@@ -17,7 +17,7 @@ const NUMERALS = new Set([...'0123456789', ...FRACTION_VALUES.keys()])
  * until a parser sets it.
  */
 export function tokenize(text) {
-  const needsNormalization = UNNORMALIZED_PATTERN.test(text)
+  const needsNormalization = !NORMALIZED_TEXT_PATTERN.test(text)
   const tokenTexts = text.match(TOKEN_PATTERN) ?? []
   const tokens = []
   let endOffset = 0
