@@ -50,7 +50,6 @@ const WRAP_EVIDENCE = [
       !line.startsWithAmount && CONNECTIVES.has(line.words[0]) && line.words[0].length > 1 && !line.startsUppercase,
   ],
   [1.5, line => !line.startsWithAmount && !line.hasFood],
-  [1, line => line.startsLowercase && REMARKS.has(line.words[0])],
   [1.5, line => REMARKS.has(line.words[0]) && !line.hasFood && !line.startsWithAmount],
   [1.5, (line, row) => row[0].startsWithAmount && !row.some(rowLine => rowLine.hasFood)],
   [1.5, (line, row, list) => list.isBulleted && row[0].hasBullet],

@@ -31,7 +31,6 @@ const INGREDIENT_EVIDENCE = [
   [3, line => line.startsWithMeasure || line.amountCell],
   [1.5, line => line.startsWithAmount && line.hasFood],
   [3, line => line.amountCell === null && line.hasFood],
-  [0.5, line => line.startsWithAmount],
   [2, line => line.startsWithUnit && line.hasFood && !line.startsWithAmount],
   [1.5, line => line.hasFood && isShort(line)],
   [1, line => hasAnyWord(line.words, REMARKS)],
@@ -39,7 +38,6 @@ const INGREDIENT_EVIDENCE = [
   [-0.7, line => countUpTo(line, METHOD_WORDS)],
   [-1, line => !isShort(line) && !line.startsWithAmount],
   [-1.5, line => !isShort(line) && !line.startsWithAmount && line.endsSentence && line.startsUppercase],
-  [-2, line => line.words.length > MAX_NAME_WORD_COUNT && !line.startsWithAmount && line.precedesAmounts],
   [-3, line => line.factCertainty],
 ]
 
@@ -55,7 +53,6 @@ const STEP_EVIDENCE = [
 
 const OTHER_EVIDENCE = [
   [0.5, () => true],
-  [2, line => line.section === 'nutrition'],
   [1, line => countUpTo(line, NARRATIVE_WORDS)],
   [3, isLarge],
   [4, line => line.isFirst && !line.hasBullet && !line.startsWithAmount && !line.endsSentence && !line.section],
