@@ -22,7 +22,7 @@ export function AppNavigation() {
   useCalendarRefresh(store.calendar)
   return (
     <NavigationContainer initialState={initialState} theme={theme.navigation} documentTitle={{ enabled: false }}>
-      <PaperProvider theme={theme.paper}>
+      <PaperProvider>
         <ModalBackground>
           <StackNavigator />
           <TimerOverlay />

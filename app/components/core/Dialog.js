@@ -3,6 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useTheme } from '../../context/ThemeContext'
 import { createStyles } from '../../style/createStyles'
 import { SCREEN_MARGIN, SHEET_RADIUS } from '../../style/tokens'
 import { useModal } from './ModalBackground'
@@ -22,6 +23,7 @@ export function Dialog({ isOpen, ...props }) {
 function OpenDialog({ onClose, title, message, children }) {
   const styles = useStyles()
   useModal(true, onClose)
+  const { colors } = useTheme()
   const frame = useSafeAreaFrame()
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
@@ -36,6 +38,7 @@ function OpenDialog({ onClose, title, message, children }) {
     <Portal>
       <Modal
         visible
+        theme={{ colors: { backdrop: colors.scrim } }}
         onDismiss={onClose}
         overlayAccessibilityLabel='Close dialog'
         style={{ paddingBottom: keyboardOverlap }}
