@@ -15,13 +15,21 @@ const ILLUSTRATION_IDS_BY_SHOPPING_CATEGORY = {
   other: 'basket',
 }
 
-const ILLUSTRATION_IDS_BY_CATEGORY_WORD = new Map([
+const ILLUSTRATION_IDS_BY_DISH_WORD = new Map([
   ['starter', 'hot-meal'],
   ['dessert', 'cake-slice'],
   ['cake', 'cake-slice'],
   ['baking', 'cupcake'],
+  ['cookie', 'cookie'],
+  ['biscuit', 'cookie'],
+  ['pie', 'pie-slice'],
+  ['tart', 'pie-slice'],
+  ['pizza', 'full-pizza'],
   ['bread', 'bread'],
-  ['side', 'bowl-of-rice'],
+  ['flatbread', 'bread'],
+  ['focaccia', 'bread'],
+  ['loaf', 'bread'],
+  ['side', 'hot-meal'],
   ['salad', 'cabbage'],
   ['breakfast', 'fried-eggs'],
   ['drink', 'martini'],
@@ -74,11 +82,12 @@ function getDistinctiveness({ illustrationId, shoppingCategory, seasonMonths }) 
   return seasonMonths.length > 0 ? 2 : 1
 }
 
-function getCategoryIllustrationId(categoryName) {
-  const categoryWord = getWords(categoryName ?? '')
+/** Returns the drawing for the first kind of dish that the title names, otherwise for the category. */
+function getDishIllustrationId(title, categoryName) {
+  const dishWord = getWords(`${title} ${categoryName ?? ''}`)
     .map(singularizeWord)
-    .find(word => ILLUSTRATION_IDS_BY_CATEGORY_WORD.has(word))
-  return ILLUSTRATION_IDS_BY_CATEGORY_WORD.get(categoryWord) ?? DEFAULT_ILLUSTRATION_ID
+    .find(word => ILLUSTRATION_IDS_BY_DISH_WORD.has(word))
+  return ILLUSTRATION_IDS_BY_DISH_WORD.get(dishWord) ?? DEFAULT_ILLUSTRATION_ID
 }
 
 /**
@@ -93,7 +102,7 @@ export function getRecipeCover({ title, categoryName, ingredients }) {
   const mainIngredient =
     findTitleIngredient(title, rankedIngredients) ??
     rankedIngredients.find(ingredient => getDistinctiveness(ingredient) > 0)
-  const mainId = mainIngredient?.illustrationId ?? getCategoryIllustrationId(categoryName)
+  const mainId = mainIngredient?.illustrationId ?? getDishIllustrationId(title, categoryName)
 
   const accentIds = new Set([...rankedIngredients.map(ingredient => ingredient.illustrationId), ...DEFAULT_ACCENT_IDS])
   accentIds.delete(mainId)

@@ -93,3 +93,7 @@ describe('the accents', () => {
     )
   })
 })
+
+test('uses the kind of dish in the title when no ingredient is distinctive', () => {
+  expect(getRecipeCover({ title: 'Overnight focaccia', categoryName: 'Side', ingredients: [] }).mainId).toBe('bread')
+})

@@ -1,5 +1,6 @@
 // Turns recipe rows and typed text into the fields of new items: a name, an ingredient, a category and an amount.
 import { toSingular } from '../../domain/inflection'
+import { includeAddition } from '../../domain/quantities/noteAmounts'
 import { getPackageSize } from '../../domain/quantities/packageSize'
 import { scaleAmount } from '../../domain/quantities/scaleAmount'
 import { createAmount, NO_AMOUNT } from '../../domain/shopping/amounts'
@@ -29,13 +30,16 @@ export function getRecipeRowFields(row, scale, { getIngredient, matchIngredient 
   return createFields({
     name: impliedUnit && row.quantity ? ingredient.name : getPurchaseName(row, matchIngredient),
     writtenAmount: createAmount(row),
-    amount: createAmount(scaleAmount({ ...row, unit: row.unit ?? impliedUnit }, scale), getPackageSize(row)),
+    amount: createAmount(
+      scaleAmount({ ...includeAddition(row), unit: row.unit ?? impliedUnit }, scale),
+      getPackageSize(row),
+    ),
     ingredient,
   })
 }
 
 function parseTypedItem(text, matchIngredient) {
-  const row = parseIngredientLine(text)
+  const row = includeAddition(parseIngredientLine(text))
   const ingredient = matchIngredient(row.name, row.note, row.unit)
   // The parser reads "can opener" as one can.
   const hasTypedAmount = row.quantity !== null && (!row.unit || /[\d½¼¾]/.test(text))

@@ -191,3 +191,9 @@ describe('a typed unknown name', () => {
     expect(store.ingredients.matchIngredient('quandongs')).toMatchObject({ shoppingCategory: 'fruit' })
   })
 })
+
+test('includes the second part of an amount such as 1 lb 2 oz', async () => {
+  await addRecipeLines(store, ['1 lb 2 oz flour'])
+
+  expect(getRowTexts(store)).toEqual(['1⅛ lb flour'])
+})
