@@ -5,6 +5,8 @@ import { fetchBytes } from '../browser/fileTransfer'
 import { LIBRARIES } from './libraries'
 import { seedShoppingList } from './seedShoppingList'
 
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000
+
 async function storePhoto(store, fileStorage, photoName) {
   const bytes = await fetchBytes(`/photos/${photoName}`)
   return store.images.storePhoto(fileStorage.addTemporaryFile(photoName, bytes))
@@ -16,7 +18,8 @@ export async function seedLibrary(services, libraryName) {
   if (!recipes) throw new Error(`library must be one of ${Object.keys(LIBRARIES).join(', ')}, not "${libraryName}"`)
   if (recipes.length === 0) return
 
-  const store = new RootStore(services)
+  // The recipes date from last week, as in a library that is in use.
+  const store = new RootStore({ ...services, clock: { getTime: () => services.clock.getTime() - WEEK_MS } })
   await store.open()
   // A reload can interrupt seeding, which then continues after the last saved recipe.
   const unsavedRecipes = recipes.slice(store.recipes.summaries.length)

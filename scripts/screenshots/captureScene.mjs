@@ -16,7 +16,14 @@ export async function captureScene(browser, scene, { colorSchemes, width }) {
 
   let preview
   try {
-    preview = await openPreview(browser, { query, colorScheme: colorSchemes[0], width, height })
+    // Without motion, a click never scrolls a sheet that is still opening.
+    preview = await openPreview(browser, {
+      query,
+      colorScheme: colorSchemes[0],
+      reducedMotion: 'reduce',
+      width,
+      height,
+    })
   } catch (error) {
     return { images: [], problems: [error.message] }
   }

@@ -41,12 +41,20 @@ async function recordProblems(page, origin, problems) {
  * Opens the preview at PREVIEW_URL in a fresh context and waits until the app is shown. `query` is a query string or an
  * object. Returns { page, problems, close }; `problems` collects console errors and requests to other origins.
  */
-export async function openPreview(browser, { query, colorScheme = 'light', width = 390, height = 844 } = {}) {
+export async function openPreview(
+  browser,
+  { query, colorScheme = 'light', reducedMotion, width = 390, height = 844 } = {},
+) {
   const url = new URL(process.env.PREVIEW_URL)
   url.search = new URLSearchParams(query)
   url.searchParams.set('frame', 'none')
 
-  const context = await browser.newContext({ viewport: { width, height }, deviceScaleFactor: 2, colorScheme })
+  const context = await browser.newContext({
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    colorScheme,
+    reducedMotion,
+  })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
   context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS)
   const page = await context.newPage()
