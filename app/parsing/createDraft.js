@@ -1,4 +1,5 @@
 import { resolveTimes } from './facts/times'
+import { suggestDishCategory } from './suggestDishCategory'
 
 const createIngredientRow = row => ({
   sourceText: row.sourceText ?? null,
@@ -17,7 +18,7 @@ export function createDraft(fields) {
   return {
     title: fields.title ?? null,
     description: fields.description ?? null,
-    categoryName: fields.categoryName ?? null,
+    categoryName: fields.categoryName ?? suggestDishCategory(fields.title ?? '', fields.ingredients ?? []),
     servings: fields.servings ?? null,
     ...resolveTimes(fields),
     imageUrl: fields.imageUrl ?? null,
