@@ -57,10 +57,10 @@ const SANS_BOLD = { ...SANS, fontWeight: '700' }
 
 export const TYPOGRAPHY = {
   display: { ...SERIF, fontSize: 38, lineHeight: 46 },
-  title: { ...SERIF, fontSize: 32, lineHeight: 36 },
-  heading: { ...SERIF, fontSize: 25, lineHeight: 30 },
+  title: { ...SERIF, fontSize: 32, lineHeight: 38 },
+  heading: { ...SERIF, fontSize: 25, lineHeight: 32 },
   subheading: { ...SERIF, fontSize: 21, lineHeight: 26 },
-  rowTitle: { ...SERIF, fontSize: 19, lineHeight: 22 },
+  rowTitle: { ...SERIF, fontSize: 19, lineHeight: 24 },
   body: { ...SANS, fontSize: 16, lineHeight: 22 },
   bodyBold: { ...SANS_BOLD, fontSize: 16, lineHeight: 22 },
   caption: { ...SANS, fontSize: 14, lineHeight: 19 },

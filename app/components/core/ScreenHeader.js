@@ -34,6 +34,5 @@ const useStyles = createStyles(colors => ({
     paddingBottom: 6,
     backgroundColor: colors.surface,
   },
-  // The padding keeps the descenders inside a truncated line.
-  title: { flex: 1, marginLeft: 8, paddingVertical: 4 },
+  title: { flex: 1, marginLeft: 8 },
 }))

@@ -6,17 +6,16 @@ import { BackupLayout } from './BackupLayout'
 import { describeFailure } from './backupMessages'
 
 export function BackupFailure({ operation, state, onRetry, onDone }) {
-  const { isLibraryChanged, ...description } = describeFailure(operation, state)
   const retryTitle = operation === 'export' ? 'Try again' : 'Choose a file'
   return (
     <BackupLayout
-      {...description}
+      {...describeFailure(operation, state)}
       buttons={[
         <Button key='close' variant='secondary' title='Close' onPress={onDone} />,
-        !isLibraryChanged && <Button key='retry' title={retryTitle} onPress={onRetry} />,
+        <Button key='retry' title={retryTitle} onPress={onRetry} />,
       ]}
     >
-      {operation === 'import' && !isLibraryChanged && (
+      {operation === 'import' && (
         <InlineMessage tone='success' icon='shield-check' style={styles.reassurance}>
           Your library is exactly as it was.
         </InlineMessage>

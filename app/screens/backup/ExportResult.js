@@ -1,9 +1,9 @@
 import { Button } from '../../components/core/Button'
+import { FactPanel } from '../../components/core/FactPanel'
 import { Icon } from '../../components/core/Icon'
 import { ListRow } from '../../components/core/ListRow'
 import { BackupLayout } from './BackupLayout'
 import { formatByteCount } from './backupMessages'
-import { CountPanel } from './CountPanel'
 
 /** Never says "saved": the share sheet reports neither where the file went nor whether it was dismissed. */
 export function ExportResult({ result, onShare, onDone }) {
@@ -26,8 +26,8 @@ export function ExportResult({ result, onShare, onDone }) {
         !isSplit && <Button key='share' title='Share again' icon='export-variant' onPress={() => onShare(files[0])} />,
       ]}
     >
-      <CountPanel
-        counts={[
+      <FactPanel
+        facts={[
           { label: recipeCount === 1 ? 'Recipe' : 'Recipes', value: recipeCount },
           { label: imageCount === 1 ? 'Photo' : 'Photos', value: imageCount },
           { label: 'Size', value: formatByteCount(byteCount) },

@@ -1,8 +1,8 @@
 import { Button } from '../../components/core/Button'
+import { FactPanel } from '../../components/core/FactPanel'
 import { formatCount } from '../../domain/formatCount'
 import { BackupLayout } from './BackupLayout'
 import { NOTICES } from './backupMessages'
-import { CountPanel } from './CountPanel'
 
 const isSkipped = notice => Boolean(NOTICES[notice.code].isSkipped)
 
@@ -41,7 +41,7 @@ export function ImportSummary({ summary, onImportAnother, onDone }) {
         <Button key='done' title='Done' onPress={onDone} />,
       ]}
     >
-      <CountPanel counts={counts.filter(Boolean)} />
+      <FactPanel facts={counts.filter(Boolean)} />
     </BackupLayout>
   )
 }

@@ -13,6 +13,7 @@ export function formatByteCount(byteCount) {
 }
 
 const ENTRY_LIMIT = formatByteCount(MAX_BACKUP_ENTRY_BYTES)
+const EDITED_FILE_ADVICE = 'If it was changed in a text editor, choose the original.'
 const STORAGE_FAILURE = { icon: 'cellphone-remove', title: 'Not enough storage' }
 const OVERSIZE_FAILURE = { icon: 'weight', title: 'This file is too large' }
 
@@ -26,7 +27,7 @@ const IMPORT_FAILURES = {
   },
   damaged: {
     title: 'This file is damaged',
-    message: "Part of it is missing or can't be read. If it was changed in a text editor, choose the original.",
+    message: `Part of it is missing or can't be read. ${EDITED_FILE_ADVICE}`,
   },
   wrongEncoding: {
     title: "This file's text can't be read",
@@ -58,13 +59,6 @@ const IMPORT_FAILURES = {
     ...OVERSIZE_FAILURE,
     message: `Pipkin imports up to ${formatCount(MAX_BACKUP_RECIPE_COUNT, 'recipe')} from one file.`,
   },
-  reloadFailed: {
-    icon: 'restart',
-    tint: 'yellow',
-    title: 'Your recipes are imported',
-    message: 'Close Pipkin and open it again to see them.',
-    isLibraryChanged: true,
-  },
   unexpected: { title: "Couldn't open this file", message: 'Save it to your phone first, then choose it again.' },
 }
 
@@ -74,11 +68,23 @@ const EXPORT_FAILURES = {
   unexpected: { title: "Couldn't export", message: 'No backup was made. Please try again.' },
 }
 
-/** Returns `{ icon, tint, title, message, isLibraryChanged }` for the failed `state` of an `operation`. */
-export function describeFailure(operation, { errorCode, recipeTitle }) {
+const SECTION_NAMES = {
+  version: 'version number',
+  settings: 'settings',
+  categories: 'categories',
+  ingredients: 'ingredients',
+  images: 'photos',
+  recipes: 'recipes',
+  shoppingItems: 'shopping list',
+}
+
+/** Returns `{ icon, tint, title, message }` for the failed `state` of an `operation`. */
+export function describeFailure(operation, { errorCode, recipeTitle, sectionName }) {
   const failures = operation === 'export' ? EXPORT_FAILURES : IMPORT_FAILURES
   const failure = { icon: 'file-alert-outline', tint: 'red', ...(failures[errorCode] ?? failures.unexpected) }
-  return recipeTitle ? { ...failure, message: `The recipe “${recipeTitle}” can't be read. Try another copy.` } : failure
+  if (recipeTitle) return { ...failure, message: `The recipe “${recipeTitle}” can't be read. Try another copy.` }
+  if (errorCode !== 'damaged' || !sectionName) return failure
+  return { ...failure, message: `Its ${SECTION_NAMES[sectionName]} can't be read. ${EDITED_FILE_ADVICE}` }
 }
 
 /** What a notice about one recipe says, by its code. */

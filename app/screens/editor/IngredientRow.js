@@ -16,9 +16,9 @@ import { ItemControls } from './ItemControls'
 import { RowInput } from './RowInput'
 
 const MIN_QUANTITY_INPUT_WIDTH = 56
-const MIN_UNIT_INPUT_WIDTH = 64
+const MIN_UNIT_INPUT_WIDTH = 72
 const MIN_NAME_INPUT_WIDTH = 96
-const CHARACTER_WIDTH = 9
+const CHARACTER_WIDTH = 8.5
 const INPUT_PADDING = 20
 
 const WARNING_ADVICE = {

@@ -12,6 +12,9 @@ import { RADIUS } from '../../style/tokens'
 export const CARD_WIDTHS = { large: 264, small: 140 }
 const COVER_HEIGHTS = { large: 172, small: 112, horizontal: 84 }
 
+const formatRating = ({ inSeasonCount, seasonalCount }) =>
+  seasonalCount === 1 ? 'In season' : `${inSeasonCount} of ${seasonalCount} in season`
+
 /** Opens a recipe of rateRecipes. `variant` is a key of COVER_HEIGHTS; 'horizontal' has its cover beside the text. */
 export function RecipeCard({ recipe: { summary, season }, variant, style }) {
   const navigation = useNavigation()
@@ -19,7 +22,7 @@ export function RecipeCard({ recipe: { summary, season }, variant, style }) {
   const isHorizontal = variant === 'horizontal'
   const isAllYear = season.status === 'allYear'
   const time = summary.totalMin === null ? null : formatMinutes(summary.totalMin)
-  const rating = isLarge ? `${season.inSeasonCount} of ${season.seasonalCount} in season` : null
+  const rating = isLarge ? formatRating(season) : null
 
   return (
     <Touchable

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
+import { FactPanel } from '../../components/core/FactPanel'
 import { IconButton } from '../../components/core/IconButton'
 import { Text } from '../../components/core/Text'
 import { SeasonBadge } from '../../components/recipe/SeasonBadge'
 import { useStore } from '../../context/StoreContext'
 import { formatMinutes, getTotalMinutes } from '../../domain/recipeTime'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
-import { FactPanel } from './FactPanel'
 
 const MAX_FACT_COUNT = 4
 

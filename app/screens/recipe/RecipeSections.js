@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
+import { FactPanel } from '../../components/core/FactPanel'
 import { Icon } from '../../components/core/Icon'
 import { ListRow } from '../../components/core/ListRow'
 import { SectionHeader } from '../../components/core/SectionHeader'
@@ -13,7 +14,6 @@ import { addTemperatureEquivalents } from '../../domain/quantities/temperatures'
 import { useOpenLink } from '../../hooks/useOpenLink'
 import { createStyles } from '../../style/createStyles'
 import { RADIUS } from '../../style/tokens'
-import { FactPanel } from './FactPanel'
 
 const NUTRIENTS = [
   { key: 'kcal', label: 'Energy', unit: 'kcal' },

@@ -1,18 +1,18 @@
 import { View } from 'react-native'
 
-import { Text } from '../../components/core/Text'
+import { Text } from './Text'
 import { createStyles } from '../../style/createStyles'
 import { RADIUS } from '../../style/tokens'
 
-/** A strip of figures. Each fact is `{ value, label }`. */
+/** A strip of figures. Each fact is `{ value, label }`, where `value` is a number or text. */
 export function FactPanel({ facts, style }) {
   const styles = useStyles()
   if (facts.length === 0) return null
   return (
     <View style={[styles.panel, style]}>
       {facts.map(({ value, label }) => (
-        <View key={label} accessible aria-label={`${label} ${value}`} style={styles.fact}>
-          <Text variant='rowTitle'>{value}</Text>
+        <View key={label} accessible aria-label={`${label}: ${value.toLocaleString('en-US')}`} style={styles.fact}>
+          <Text variant='rowTitle'>{value.toLocaleString('en-US')}</Text>
           <Text variant='label' color='textMuted'>
             {label}
           </Text>
