@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react'
 import App from '../App'
 import { createPreviewServices } from './browser/createPreviewServices'
 import { emulateBackButton } from './browser/emulateBackButton'
+import { emulateSubmitBehavior } from './browser/emulateSubmitBehavior'
 import { emulateTextScale } from './browser/emulateTextScale'
 import { loadFonts } from './browser/loadFonts'
 import { shouldShowPhoneFrame, showPhoneFrame } from './browser/phoneFrame'
@@ -12,6 +13,7 @@ const options = Object.fromEntries(new URLSearchParams(window.location.search))
 
 function startPreview() {
   emulateBackButton()
+  emulateSubmitBehavior()
   if (options.textScale) emulateTextScale(Number(options.textScale))
   const startup = Promise.all([createPreviewServices(options), loadFonts()])
 

@@ -1,5 +1,6 @@
 import { Dimensions } from 'react-native'
 
+import { findElementProps } from './findElementProps'
 import { ICON_FONT_FAMILY } from './loadFonts'
 
 const TEXT_SELECTOR = '#root :is([dir=auto], [dir=auto] span, input, textarea)'
@@ -9,13 +10,7 @@ function scaleLength(length, scale) {
 }
 
 /** react-native-web drops maxFontSizeMultiplier, so it is read from the React elements above the DOM `element`. */
-function getMaxScale(element) {
-  const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber$'))
-  for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-    if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier
-  }
-  return Infinity
-}
+const getMaxScale = element => findElementProps(element, 'maxFontSizeMultiplier')?.maxFontSizeMultiplier ?? Infinity
 
 function scaleTextElements(scale) {
   const elements = [...document.querySelectorAll(TEXT_SELECTOR)]
