@@ -1,7 +1,7 @@
 import { parseUnit } from '../ingredient/parseUnit'
 import { getHeaderKind } from '../text/headers'
 import { joinWrappedText } from '../text/sequences'
-import { CONNECTIVES, isFoodWord, splitWords, VERBS } from '../text/vocabulary'
+import { CONNECTIVES, hasAnyWord, isFoodWord, NUTRIENT_WORDS, splitWords, VERBS } from '../text/vocabulary'
 import { findBoxesInRange, getOverlap, sortTopDown } from './geometry/boxes'
 import { findMarkedBox } from './geometry/fragments'
 import { findBoxBeside } from './geometry/neighbors'
@@ -50,6 +50,9 @@ function groupIntoColumns(cells) {
 function isName(box, cell) {
   if (!box || /^\p{N}|: \d/u.test(box.text) || -getOverlap(box, cell) > MAX_NAME_GAP_EM * cell.em) return false
   const words = splitWords(box.text)
+  // The percentage beside "Total Fat 23g" is no amount.
+  if (/\d ?m?g$/.test(box.text) && hasAnyWord(words, NUTRIENT_WORDS) && cell.text.endsWith('%')) return false
+
   const isInstruction = VERBS.has(words[0]) && words.length > MAX_VERB_NAME_WORD_COUNT
   return words.length > 0 && words.length <= MAX_NAME_WORD_COUNT && !isInstruction && !getHeaderKind(box.text)
 }

@@ -12,6 +12,7 @@ const CLUTTER_PATTERNS_BY_KIND = {
   control: /\b(?:add to (?:my |your )?(?:shopping|grocery) list|keep (?:your )?screen awake|screen from going dark)/,
   pageTurn: /^\W*(?:recipe )?(?:continue[ds] (?:overleaf|on (?:the |next |p)|from p)|(?:continued|pto)\W*$)/,
   unitLegend: /^[^=]{1,16}= ?\w[^=]*[;,] ?[^=]{1,16}=|^\d \w+ ?= ?\d/,
+  consent: /\buses? cookies (?:to|and|on)\b/,
   rating: /\d\)? (?:reviews?|ratings?|votes?|comments?|likes|views)\b|^[★☆]|\bstar rating\b/,
   breadcrumbs: /^home ?[»›>/]/,
   mailHeader: /^(?:from|to|cc|sent|date|subject): .*(?:@|\d:\d\d)|^on .* wrote:$|^sent from my |^<media omitted>$/,
@@ -24,7 +25,7 @@ const BUTTON_WORDS = `save saved print pin share rate email home search profile 
   my add all shopping list cart basket shop now get us customary metric original scale units mode copy ad skip content nutrition
   facts follow subscribe unsubscribe sign log in like comment posts back edit details card ingredients view browser`
 const METADATA_LABELS = `author course cuisine category keyword keywords level difficulty diet show episode source tags
-  photo photograph published updated`
+  from created photo photograph published updated`
 const createAlternatives = words => `(?:${words.split(/\s+/).join('|')})`
 
 // These could also be the wrapped end of a sentence.

@@ -15,7 +15,7 @@ import {
 const MAX_LEADING_WORD_COUNT = 2
 const ARTICLES = new Set(['a', 'an', 'the'])
 const AMOUNT_START_PATTERN = /^[~(]?\p{N}/u
-const BARE_NUMBER_PATTERN = /^(\d{1,2}) ?(?=[*(]?\p{L})/u
+const BARE_NUMBER_PATTERN = /^(\d{1,2}) ?(?:[/|] )?(?=[*(]?\p{L})/u
 // "To make the dressing, whisk" is an instruction from its comma on.
 const OPENING_CLAUSE_PATTERN = /^(?:To|For|With|Off|Just before) [^,]{1,40}, /
 const SENTENCE_END_PATTERN = /[.!?…]["'”’)]?$/
@@ -38,9 +38,9 @@ function splitBareStepNumber(text, lastStepNumber) {
   const stepNumber = Number(match[1])
   const remainingText = text.slice(match[0].length)
   const words = splitWords(remainingText)
-  const isMeasure = words.length === 0 || TIME_UNITS.has(words[0]) || parseUnit(words[0])
+  const isMeasure = words.length === 0 || TIME_UNITS.has(words[0]) || (parseUnit(words[0]) && words[1] !== 'the')
   const startsWithName = words.slice(0, 3).some(isFoodWord) && !words.slice(0, 2).some(word => ARTICLES.has(word))
-  const isSentence = /^[*(]?\p{Lu}\p{Ll}* \p{Ll}/u.test(remainingText) && words.length > 3
+  const isSentence = /^[*(]?\p{Lu}[\p{Ll}-]* \p{Ll}/u.test(remainingText) && words.length > 3
   const isNextNumber = lastStepNumber > 0 && stepNumber === lastStepNumber + 1
   const startsWithVerb = isInstruction(words) && !/^\p{Ll}/u.test(remainingText)
   const isStep =

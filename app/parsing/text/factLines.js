@@ -50,7 +50,9 @@ export function getFactCertainty(line) {
   if (otherWords.length > MAX_OTHER_WORD_COUNT * Object.keys(facts).length) return null
 
   const startsWithTotalLabel = facts.totalMin && FACT_LABEL_WORDS.has(line.words[0]) && !line.startsWithInstruction
-  const isLabelled = facts.servings || facts.prepMin || startsWithTotalLabel || line.words.includes('time')
+  const endsWithCookLabel = facts.cookMin && line.startsWithAmount && otherWords.length === 0 && !line.endsSentence
+  const isLabelled =
+    facts.servings || facts.prepMin || endsWithCookLabel || startsWithTotalLabel || line.words.includes('time')
   if (isLabelled && !line.startsLowercase) return 'certain'
   return otherWords.length === 0 || isLabelled ? 'possible' : null
 }
@@ -100,8 +102,11 @@ function findServingsInProse(lines) {
 /** Returns the servings, times and `nutrition` that the classified `lines` of one recipe state. */
 export function readFacts(lines) {
   const factLines = lines.filter(statesFacts)
-  // A label can end one line and its amount start the next.
-  const isWrapped = (line, previousLine) => previousLine.text.endsWith(':') || continuesFact(line, previousLine)
+  // A line can break between a label and its amount.
+  const isWrapped = (line, previousLine) =>
+    previousLine.text.endsWith(':') ||
+    continuesFact(line, previousLine) ||
+    (line.role === 'nutrition' && line.followsFullLine && line.startsLowercase && /\d ?g$/.test(previousLine.text))
   const statements = splitIntoRuns(factLines, (line, run) => !isWrapped(line, run.at(-1))).map(run =>
     run.map(line => line.text).join(' '),
   )

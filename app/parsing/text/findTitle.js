@@ -15,7 +15,7 @@ const MIN_LETTER_RATIO = 0.7
 const MIN_MEAN_WORD_LENGTH = 3.2
 const MIN_TITLE_SCORE = -1
 
-const EDGE_PUNCTUATION_PATTERN = /^[-—–=\s]+|[-—–=|·(,.\s]+$/g
+const TITLE_EDGE_PATTERN = /^(?:recipe(?: for)?:)?[-—–=\s]+|[-—–=|·(,.\s]+$/gi
 
 const countLetters = words => words.reduce((count, word) => count + word.length, 0)
 
@@ -62,7 +62,7 @@ function describeNextLine(lastLine, lines) {
 /** Returns the "Leek tart" of "Leek tart (serves 4)". */
 function removeServings(text) {
   const [statement] = findServings(text)
-  return (statement?.startIndex > 0 ? text.slice(0, statement.startIndex) : text).replace(EDGE_PUNCTUATION_PATTERN, '')
+  return (statement?.startIndex > 0 ? text.slice(0, statement.startIndex) : text).replace(TITLE_EDGE_PATTERN, '')
 }
 
 /** Returns { text, lines } for the title among the `lines` of one recipe, or null. */

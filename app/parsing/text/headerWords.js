@@ -18,9 +18,9 @@ export const HEADER_WORDS = {
     notes:
       splitList(`notes, note, tips, tip, top tip, top tips, pro tip, quick tip, cook's tip, cook's tips, cook's note,
       cook's notes, chef's tip, chef's tips, chef's note, chef's notes, recipe notes, recipe tips, kitchen tip,
-      kitchen notes, tips and tricks, notes and tips, tips and notes, hint, hints, variation, variations, substitutions,
+      kitchen notes, hint, hints, variation, variations, substitutions,
       storage, make ahead, get ahead, serving suggestion, serving suggestions, did you know, equipment,
-      special equipment, utensils, tools, cooking tools, wine pairing, allergens, comments, do ahead, good to know, to store,
+      special equipment, utensils, tools, cooking tools, wine pairing, to drink, prepare ahead, allergens, comments, do ahead, good to know, to store,
       to freeze, leftovers, private notes, my notes, reviews, faq, faqs, frequently asked questions, leave a reply,
       leave a comment, you may also like, you might also like, more recipes, chapters, ps, test kitchen tip,
       make-ahead and storage, storage tips, cooking notes, ratings`),

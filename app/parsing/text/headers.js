@@ -8,6 +8,7 @@ const MAX_SECTION_TITLE_WORD_COUNT = 7
 // "(serves 4)", "for 4 people", "per serving" and the scaling buttons "1x 2x 3x".
 const QUALIFIER_PATTERN =
   /\s*(?:\(.*|\b(?:for|pour|fur|para|per|voor|serves|makes) \d.*|\b(?:per|par|pro|por) (?:serving|por|rac).*|\b1x ?2x.*)$/
+const NOTES_HEADER_PATTERN = /^(?:tips|notes),? (?:from|for|on|and|&|tips,?) [^.:]*:?$/
 const DECORATION_PATTERN = /^[^\p{L}\d]+|[^\p{L}\d)]+$/gu
 const AMOUNT_OR_VALUE_PATTERN = /^\p{N}|\p{N} ?\p{L}|:/u
 const EMPHASIS_PATTERN = /^(?:#{1,6}\s.+|(\*\*|__|==+|--+).+\1:?|\[.+\])$/
@@ -29,7 +30,7 @@ export function getHeaderKind(line) {
   return (
     KINDS_BY_KEY.get(createKey(normalizedText)) ??
     KINDS_BY_KEY.get(createKey(normalizedText.replace(QUALIFIER_PATTERN, ''))) ??
-    null
+    (NOTES_HEADER_PATTERN.test(normalizedText) ? 'notes' : null)
   )
 }
 

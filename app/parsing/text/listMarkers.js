@@ -4,9 +4,9 @@ const BULLET_PATTERN = new RegExp(
   'u',
 )
 const STEP_WORD = '(?:step|[ée]tape|schritt|paso|passo|stap)'
-// "1.", "1)", "(1)", "1 -" and "Step 1", but neither "1.5 litres" nor "1 - 2 hours".
+// "1.", "1)", "(1)", "1 -" and "Step 1/4", but neither "1.5 litres" nor "1 - 2 hours".
 const STEP_NUMBER_PATTERN = new RegExp(
-  `^(?:${STEP_WORD}\\s*(\\d{1,3})\\b\\s*[.):–—-]?|\\(?(\\d{1,3})(?:[.):]+(?!\\d)|\\)|\\s[-–—]\\s(?!\\d)))\\s*`,
+  `^(?:${STEP_WORD}\\s*(\\d{1,3})\\b(?:(?:/| of )\\d{1,2})?\\s*[.):–—-]?|\\(?(\\d{1,3})(?:[.):]+(?!\\d)|\\)|\\s?[-–—]\\s(?!\\d)))\\s*`,
   'i',
 )
 

@@ -2,8 +2,10 @@ import { isClutter } from './clutter'
 import { continuesSentence, hasMarker, startsBlock } from './linePredicates'
 import { continuesFact, getFactCertainty, isNutritionLine } from './factLines'
 import { getHeaderKind } from './headers'
+import { MIN_HEADING_FONT_SCALE } from './roleEvidence'
 
 const MIN_INSTRUCTION_WORD_COUNT = 5
+const MAX_CLOSING_HEADING_WORD_COUNT = 5
 const INLINE_LABEL_PATTERN = /^(.{3,30}?)\s?(?::|\.?[—–]|\.-)/
 
 // A label in bold has no punctuation: "TIP Freeze in portions".
@@ -40,6 +42,18 @@ function getFixedRole(line, previousLine) {
   return continuesClutter || (!isNumbered && isClutter(line.text, isWrapped)) ? 'clutter' : null
 }
 
+/** Any heading below the last numbered step starts notes, unless it names a food or a component. */
+function isClosingHeading(line, lastNumberedLine, hasLaterNumber) {
+  // Where the steps have titles, it is a step whose number was lost.
+  if (hasLaterNumber || !lastNumberedLine || lastNumberedLine.words.length <= MAX_CLOSING_HEADING_WORD_COUNT)
+    return false
+
+  const isStyled = line.isAllCapitals || line.isMarkdownHeading || line.fontScale >= MIN_HEADING_FONT_SCALE
+  const isBelow = line.breakBefore === 'paragraph' || line.breakBefore === 'gap'
+  const isShort = line.words.length <= MAX_CLOSING_HEADING_WORD_COUNT && !line.endsSentence
+  return isStyled && isBelow && isShort && !line.hasFood && !line.sectionTitle && !line.startsWithInstruction
+}
+
 function endsSection(line, previousLine, lastNumberedLine) {
   // A list can start beside its header. Notes cannot, or they would hide a whole column.
   if (previousLine.role === 'header') return previousLine.section === 'notes' && line.breakBefore === 'column'
@@ -63,10 +77,17 @@ function endsSection(line, previousLine, lastNumberedLine) {
  */
 export function markSections(lines) {
   const markedLines = []
+  const lastNumberIndex = lines.findLastIndex(line => line.stepNumber !== null)
   let lastNumberedLine = null
   for (const unmarkedLine of lines) {
     const previousLine = markedLines.at(-1)
     const line = { ...unmarkedLine, factCertainty: getFactCertainty(unmarkedLine) }
+    if (
+      !line.headerKind &&
+      !line.factCertainty &&
+      isClosingHeading(line, lastNumberedLine, line.index <= lastNumberIndex)
+    )
+      line.headerKind = 'notes'
     const role = getFixedRole(line, previousLine)
     const inheritedSection =
       previousLine && !endsSection(line, previousLine, lastNumberedLine) ? previousLine.section : null

@@ -7,6 +7,8 @@ const EMPHASIZED_LINE_PATTERN = /^(\*\*?|__?)[^*_ ][^*_]*\1:?$/
 const QUOTE_PATTERN = /^(?:> ?)+/
 const IMAGE_PATTERN = /!\[[^[\]]*\]\([^()]*\)/g
 const LINK_PATTERN = /\[([^[\]]*)\]\([^()]*\)/g
+// A lone HTML tag, and the link after a heading of a wiki.
+const MARKUP_PATTERN = /^<\/?[a-z]+>$|\[edit\]$/
 const STRONG_PATTERN = /\*\*|__|`/g
 const EMPHASIS_PATTERN = /(?<![\p{L}\d])([*_])([^\s*_](?:[^*_]*[^\s*_])?)\1(?![\p{L}\d])/gu
 const TABLE_ROW_PATTERN = /^\|.*\|$/
@@ -21,6 +23,7 @@ export function removeMarkdown(line) {
     .replace(HEADING_PATTERN, '')
     .replace(IMAGE_PATTERN, '')
     .replace(LINK_PATTERN, '$1')
+    .replace(MARKUP_PATTERN, '')
     .replace(STRONG_PATTERN, '')
     .replace(EMPHASIS_PATTERN, '$2')
     .replace(TITLE_LABEL_PATTERN, '')

@@ -186,6 +186,16 @@ describe('tables', () => {
     expect(nutrition).toMatchObject({ kcal: 538, proteinG: 27 })
   })
 
+  test('does not take the percentages of a nutrition label for amounts', () => {
+    const draft = parsePage(
+      typesetRecipe(),
+      typesetColumn(['Total Fat 23g', 'Sodium 480mg', 'Protein 27g'], { y: 12 }),
+      typesetColumn(['29%', '21%', '54%'], { x: 24, y: 12 }),
+    )
+
+    expect(draft).toMatchObject({ ingredients: { length: 3 }, nutrition: { fatG: 23, proteinG: 27 } })
+  })
+
   test('pairs nutrients with the values beside them', () => {
     const draft = parsePage(
       typesetRecipe(),

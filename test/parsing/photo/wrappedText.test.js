@@ -38,3 +38,17 @@ test('reads a paragraph of nutrition', () => {
 
   expect(nutrition).toEqual({ kcal: 538, proteinG: 27, carbsG: 44, fatG: 23 })
 })
+
+test('leaves out what follows a heading below the last numbered step', () => {
+  const steps = ['1. Slice the leeks and the potatoes.', '2. Bake them in a wide dish until soft.']
+
+  const draft = parseColumn(...INGREDIENTS, '', ...steps, '', 'ANOTHER DAY', 'Reheat it in the oven.')
+
+  expect(draft.steps).toHaveLength(2)
+})
+
+test.each(['1 /', '1-', 'Step 1/2'])('removes the step number %j', marker => {
+  const draft = parseColumn(...INGREDIENTS, '', `${marker} Slice the leeks thinly.`)
+
+  expect(getStepTexts(draft)).toEqual(['Slice the leeks thinly.'])
+})
