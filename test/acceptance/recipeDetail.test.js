@@ -55,7 +55,7 @@ test.each([
 test('adds the rest time to the total', async () => {
   await openRecipe({ prepMin: 20, cookMin: 35, restMin: 30 })
 
-  expect(screen.getByLabelText('Total 1 hr 25 min')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Total: 1 hr 25 min')).toBeOnTheScreen()
 })
 
 test('keeps a favourite after a restart', async () => {
