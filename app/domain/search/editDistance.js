@@ -7,7 +7,7 @@ function getMaxDistance(queryWord) {
 }
 
 /** Returns whether the Damerau–Levenshtein distance is at most `maxDistance`, which must not exceed 2. */
-function isWithinDistance(firstText, secondText, maxDistance) {
+export function isWithinDistance(firstText, secondText, maxDistance) {
   if (Math.abs(firstText.length - secondText.length) > maxDistance) return false
   if (firstText === secondText) return true
   if (maxDistance === 0) return false

@@ -1,4 +1,5 @@
 import { pluralizeWord, singularizeWord } from '../../domain/inflection'
+import { isWithinDistance } from '../../domain/search/editDistance'
 import { parseIngredientLine } from '../ingredient/parseIngredientLine'
 import { parseUnit } from '../ingredient/parseUnit'
 import { CONNECTIVES, hasAnyWord, isFoodWord, splitWords, STAPLES } from '../text/vocabulary'
@@ -52,6 +53,12 @@ const MALFORMED_NUMBER_PATTERN = /^\d \d \p{L}|^0\d|^\d, |^(?:\d )?\d\/[5679]/u
 const IMPLAUSIBLE_PATTERNS = [SINGULAR_AFTER_PLURAL_PATTERN, PLURAL_AFTER_ONE_PATTERN, MALFORMED_NUMBER_PATTERN]
 const MISREAD_MEASURE_PATTERN = new RegExp(` (?:${FRACTION_SHAPE}|y) ?${FRACTIONAL_UNITS}`)
 
+// One wrong letter leaves a spelled-out spoon unambiguous, but not an abbreviation.
+const SPOON_WORDS = ['teaspoon', 'teaspoons', 'tablespoon', 'tablespoons']
+const SPOON_ABBREVIATIONS = ['tbsp', 'tbsps', 'tsps']
+const LONG_WORD_PATTERN = /\p{L}{7,}/u
+const DIGIT_INSIDE_WORD_PATTERN = /^\p{L}?\d\p{L}{3}/u
+
 function isCountable(word = '') {
   const noun = singularizeWord(word)
   return isFoodWord(noun) && pluralizeWord(noun) !== noun
@@ -84,7 +91,19 @@ function isAmountLost(row) {
   return row.isTableRow || startsWithStrayMark || isUncounted
 }
 
+const repairSpoonWord = word =>
+  (!parseUnit(word) && SPOON_WORDS.find(spoon => isWithinDistance(word.toLowerCase(), spoon, 1))) || word
+
+/** A name that starts with the remains of a misread unit: "tbep oil", "8blespoons butter". */
+function startsWithGarbledUnit(name) {
+  const [firstWord = ''] = splitWords(name)
+  const isMisspelledUnit =
+    !parseUnit(firstWord) && SPOON_ABBREVIATIONS.some(word => isWithinDistance(firstWord, word, 1))
+  return isMisspelledUnit || DIGIT_INSIDE_WORD_PATTERN.test(name)
+}
+
 function getWarningCode(row, text, ingredient) {
+  if (startsWithGarbledUnit(ingredient.name ?? '')) return DOUBTFUL
   if (ingredient.quantity === null) return isAmountLost(row) ? MISSING : null
   return isImplausible(text, ingredient) ? DOUBTFUL : null
 }
@@ -92,7 +111,7 @@ function getWarningCode(row, text, ingredient) {
 /** Parses an ingredient `row` of recognized text. Adds a `warningCode` when the amount is repaired, doubtful or lost. */
 export function readRecognizedIngredient(row) {
   const [pattern, replacement, repairCode = null] = AMOUNT_REPAIRS.find(([pattern]) => pattern.test(row.text)) ?? []
-  const text = pattern ? row.text.replace(pattern, replacement) : row.text
+  const text = (pattern ? row.text.replace(pattern, replacement) : row.text).replace(LONG_WORD_PATTERN, repairSpoonWord)
   const ingredient = parseIngredientLine(text)
   return { ...ingredient, warningCode: getWarningCode(row, text, ingredient) ?? repairCode }
 }

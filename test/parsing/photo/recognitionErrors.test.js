@@ -11,6 +11,7 @@ test.each([
   ['2 Ibs potatoes', 2, 'lb'],
   ['300m! milk', 300, 'ml'],
   ['3 thsp honey', 3, 'tbsp'],
+  ['2 tablespoens oil', 2, 'tbsp'],
   ['V2 cup sugar', 0.5, 'cup'],
   ['[J 3 cups stock', 3, 'cup'],
   ['e 3 cups stock', 3, 'cup'],
@@ -86,4 +87,8 @@ test('does not read a degree sign as a zero', () => {
 
 test('drops a unit that was read as a 9 from a nutrient', () => {
   expect(parseLines('Calories: 400 | Carbs: 369 | Protein: 19').nutrition).toMatchObject({ carbsG: 36, proteinG: 19 })
+})
+
+test.each(['3 tbep olive oil', '2 t 8blespoons butter', 'B1bsps butter'])('marks the garbled unit of "%s"', line => {
+  expect(parseRow(line).warningCode).toBe('amount-doubtful')
 })
