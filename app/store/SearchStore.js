@@ -1,5 +1,7 @@
 import { action, computed, makeObservable, observableRef } from 'mobx'
 
+import { findCategoryByName } from '../domain/categoryNames'
+import { toSingular } from '../domain/inflection'
 import { filterRecipes, hasActiveFilter, NO_FILTERS } from '../domain/search/filterRecipes'
 import { groupIngredients } from '../domain/search/groupIngredients'
 import { RecipeIndex } from '../domain/search/RecipeIndex'
@@ -122,16 +124,22 @@ export class SearchStore {
     this.selectedFilters = { ...NO_FILTERS, ...filters }
   }
 
-  /** Returns the result of searchRecipes for `query` among the recipes that pass the filters. */
+  /** Returns the result of searchRecipes for `query` among the filtered recipes, then those of a category it names. */
   findRecipes(query) {
     if (toSearchText(query) === '') return { matches: this.sortedSummaries, getMatchedIngredientIds: () => [] }
 
-    const { ingredients } = this.#dependencies
-    return searchRecipes(this.sortedEntries, query, {
+    const { categories, ingredients } = this.#dependencies
+    const result = searchRecipes(this.sortedEntries, query, {
       index: this.#getIndex(),
       findIngredientIds: (word, words) =>
         ingredients.includeVarieties(ingredients.findByWord(word, words).map(({ id }) => id)),
     })
+    const category =
+      findCategoryByName(categories.all, query) ?? findCategoryByName(categories.all, toSingular(query.trim()))
+    if (!category) return result
+
+    const categorySummaries = this.sortedSummaries.filter(summary => summary.categoryId === category.id)
+    return { ...result, matches: [...new Set([...result.matches, ...categorySummaries])] }
   }
 
   /** Counts the recipes that use an ingredient or one of its varieties. */

@@ -128,3 +128,13 @@ describe('start-up', () => {
     expect((await listStartupStatements(1)).join('\n')).not.toMatch(/FROM step\b/)
   })
 })
+
+test('lists the recipes of a category that the query names, after title matches', async () => {
+  const store = await openTestLibrary([
+    { title: 'Dessert wine jelly', steps: ['Chill.'] },
+    { title: 'Flan', categoryName: 'Dessert', steps: ['Bake.'] },
+    { title: 'Stew', steps: ['Simmer.'] },
+  ])
+
+  expect(findTitles(store, 'Desserts ')).toEqual(['Dessert wine jelly', 'Flan'])
+})
