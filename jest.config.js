@@ -22,6 +22,8 @@ const commonOptions = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each whole-app test file leaves its module registry in the worker.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...commonOptions,

@@ -86,7 +86,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 4px 18px ${colors.shadow}`,
   },
-  addButtonGap: { flexGrow: 0.8, minWidth: ADD_BUTTON_SIZE - 8, flexBasis: 0 },
+  addButtonGap: { width: '15%' },
   addButtonRing: {
     position: 'absolute',
     top: 0,

@@ -69,6 +69,7 @@ export const TYPOGRAPHY = {
   labelBold: { ...SANS_BOLD, fontSize: 12, lineHeight: 16 },
   overline: { ...SANS_BOLD, fontSize: 12, lineHeight: 16, letterSpacing: 0.8, textTransform: 'uppercase' },
   step: { ...SANS, fontSize: 28, lineHeight: 40 },
+  longStep: { ...SANS, fontSize: 23, lineHeight: 33 },
 }
 
 export const SCREEN_MARGIN = 20

@@ -98,3 +98,12 @@ test.each([
 
   expect(await loadStoredRecipes(app)).toHaveLength(expectedRecipeCount)
 })
+
+test('expands a long description', async () => {
+  const description = 'A long story about this tart. '.repeat(10).trim()
+  const app = await openRecipe({ description })
+
+  await app.press('Read more')
+
+  expect(screen.getByText(description).props.numberOfLines).toBeUndefined()
+})

@@ -10,6 +10,8 @@ const VALID_RECIPE = {
   steps: [{ text: 'Simmer.' }],
 }
 
+const SALT_ROW = { name: 'salt', quantity: null, quantityMax: null, unit: null, note: null, sectionTitle: null }
+
 const findInvalidFields = fields => validateRecipeContent({ ...VALID_RECIPE, ...fields }).map(issue => issue.path[0])
 
 test.each([
@@ -21,6 +23,7 @@ test.each([
   ['prepMin', 0, -1],
   ['cookMin', 1440, 1441],
   ['restMin', 43_200, 43_201],
+  ['ingredients', Array(300).fill(SALT_ROW), Array(301).fill(SALT_ROW)],
   ['steps', Array(200).fill({ text: 'Stir.' }), Array(201).fill({ text: 'Stir.' })],
 ])('enforces a limit of %s (case %#)', (field, validValue, invalidValue) => {
   expect(findInvalidFields({ [field]: validValue })).toEqual([])

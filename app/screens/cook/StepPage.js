@@ -9,22 +9,28 @@ import { SCREEN_MARGIN } from '../../style/tokens'
 import { StepAmounts } from './StepAmounts'
 import { StepTimerButton } from './StepTimerButton'
 
+// A longer step is set smaller, with its timers before its amounts, so that they show with little scrolling.
+const MAX_SHORT_STEP_LENGTH = 200
+
 /** `step` is the item of analyzeSteps at `stepIndex`. */
 export const StepPage = memo(function StepPage({ recipe, servings, step, stepIndex }) {
   const styles = useStyles()
   const { segments, amounts, timers, hasStatedAmount } = step
+  const isLong = recipe.steps[stepIndex].text.length > MAX_SHORT_STEP_LENGTH
+  const variant = isLong ? 'longStep' : 'step'
+  const stepAmounts = <StepAmounts amounts={amounts} scale={servings / recipe.servings} />
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Text variant='overline' color='primary' role='heading'>
         Step {stepIndex + 1} of {recipe.steps.length}
       </Text>
-      <Text variant='step' style={styles.text}>
+      <Text variant={variant} style={styles.text}>
         {segments.map(({ text, type }, index) =>
           type === 'plain' ? (
             text
           ) : (
-            <Text key={index} variant='step' style={styles[type]}>
+            <Text key={index} variant={variant} style={styles[type]}>
               {text}
             </Text>
           ),
@@ -35,7 +41,7 @@ export const StepPage = memo(function StepPage({ recipe, servings, step, stepInd
           Amounts in the text are for {formatCount(recipe.servings, 'serving')}. You are making {servings}.
         </InlineMessage>
       )}
-      <StepAmounts amounts={amounts} scale={servings / recipe.servings} />
+      {!isLong && stepAmounts}
       <View style={styles.timers}>
         {timers.map((timer, index) => (
           <StepTimerButton
@@ -45,6 +51,7 @@ export const StepPage = memo(function StepPage({ recipe, servings, step, stepInd
           />
         ))}
       </View>
+      {isLong && stepAmounts}
     </ScrollView>
   )
 })

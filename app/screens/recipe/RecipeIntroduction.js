@@ -8,6 +8,7 @@ import { SeasonBadge } from '../../components/recipe/SeasonBadge'
 import { useStore } from '../../context/StoreContext'
 import { formatMinutes, getTotalMinutes } from '../../domain/recipeTime'
 import { useAttemptWrite } from '../../hooks/useAttemptWrite'
+import { Description } from './Description'
 
 const MAX_FACT_COUNT = 4
 
@@ -57,11 +58,7 @@ export const RecipeIntroduction = observer(function RecipeIntroduction({ summary
       <Text variant='title' role='heading'>
         {summary.title}
       </Text>
-      {summary.description ? (
-        <Text color='textMuted' style={styles.description}>
-          {summary.description}
-        </Text>
-      ) : null}
+      {summary.description ? <Description text={summary.description} /> : null}
       <FactPanel facts={getFacts(summary)} style={styles.facts} />
     </View>
   )
@@ -70,6 +67,5 @@ export const RecipeIntroduction = observer(function RecipeIntroduction({ summary
 const styles = StyleSheet.create({
   topLine: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
   labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  description: { marginTop: 4 },
   facts: { marginTop: 14 },
 })

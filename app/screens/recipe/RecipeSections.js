@@ -16,7 +16,7 @@ import { createStyles } from '../../style/createStyles'
 import { RADIUS } from '../../style/tokens'
 
 const NUTRIENTS = [
-  { key: 'kcal', label: 'Energy', unit: 'kcal' },
+  { key: 'kcal', label: 'Energy', unit: 'kcal', decimalCount: 0 },
   { key: 'proteinG', label: 'Protein', unit: 'g' },
   { key: 'carbsG', label: 'Carbs', unit: 'g' },
   { key: 'fatG', label: 'Fat', unit: 'g' },
@@ -44,10 +44,12 @@ export const StepSection = observer(function StepSection({ steps }) {
 })
 
 export function NutritionSection({ nutrition }) {
-  const facts = NUTRIENTS.filter(({ key }) => nutrition[key] !== null).map(({ key, label, unit }) => ({
-    label,
-    value: `${Number(nutrition[key].toFixed(1))} ${unit}`,
-  }))
+  const facts = NUTRIENTS.filter(({ key }) => nutrition[key] !== null).map(
+    ({ key, label, unit, decimalCount = 1 }) => ({
+      label,
+      value: `${Number(nutrition[key].toFixed(decimalCount))} ${unit}`,
+    }),
+  )
   if (facts.length === 0) return null
   return (
     <View>
