@@ -42,6 +42,13 @@ const DEFAULT_ACCENT_IDS = ['herbs-bundle', 'wheat', DEFAULT_ILLUSTRATION_ID]
 
 // Most recipes contain these foods, so they are the main drawing only when the title names them.
 const STAPLE_ILLUSTRATION_IDS = new Set(['butter', 'flour', 'garlic', 'herbs-bundle', 'milk-carton', 'fried-eggs'])
+const SEASONING_ILLUSTRATION_IDS = new Set(['lemon', 'cut-lemon', 'chili-pepper'])
+
+const isMeatOrFish = ({ name, shoppingCategory }) =>
+  (shoppingCategory === 'meat' || shoppingCategory === 'fish') && !name.endsWith(' fat')
+
+const isDrinkOrSeasoning = ({ illustrationId, shoppingCategory }) =>
+  shoppingCategory === 'drinks' || SEASONING_ILLUSTRATION_IDS.has(illustrationId)
 
 export const getShoppingCategoryIllustrationId = shoppingCategory =>
   ILLUSTRATION_IDS_BY_SHOPPING_CATEGORY[shoppingCategory]
@@ -76,10 +83,10 @@ function findTitleIngredient(title, illustratedIngredients) {
   return firstIngredient
 }
 
-function getDistinctiveness({ illustrationId, shoppingCategory, seasonMonths }) {
-  if (STAPLE_ILLUSTRATION_IDS.has(illustrationId)) return 0
-  if (shoppingCategory === 'meat' || shoppingCategory === 'fish') return 3
-  return seasonMonths.length > 0 ? 2 : 1
+function getDistinctiveness(ingredient) {
+  if (STAPLE_ILLUSTRATION_IDS.has(ingredient.illustrationId) || isDrinkOrSeasoning(ingredient)) return 0
+  if (isMeatOrFish(ingredient)) return 3
+  return ingredient.seasonMonths.length > 0 ? 2 : 1
 }
 
 /** Returns the drawing for the first kind of dish that the title names, otherwise for the category. */
@@ -96,15 +103,19 @@ function getDishIllustrationId(title, categoryName) {
  */
 export function getRecipeCover({ title, categoryName, ingredients }) {
   const rankedIngredients = ingredients
-    .filter(ingredient => ingredient.illustrationId)
+    .filter(ingredient => ingredient.illustrationId || isMeatOrFish(ingredient))
     .sort((first, second) => getDistinctiveness(second) - getDistinctiveness(first))
 
+  const foods = rankedIngredients.filter(ingredient => !isDrinkOrSeasoning(ingredient))
   const mainIngredient =
+    findTitleIngredient(title, foods) ??
     findTitleIngredient(title, rankedIngredients) ??
     rankedIngredients.find(ingredient => getDistinctiveness(ingredient) > 0)
-  const mainId = mainIngredient?.illustrationId ?? getDishIllustrationId(title, categoryName)
+  const mainId = mainIngredient
+    ? getIngredientIllustrationId(mainIngredient)
+    : getDishIllustrationId(title, categoryName)
 
-  const accentIds = new Set([...rankedIngredients.map(ingredient => ingredient.illustrationId), ...DEFAULT_ACCENT_IDS])
+  const accentIds = new Set([...rankedIngredients.map(getIngredientIllustrationId), ...DEFAULT_ACCENT_IDS])
   accentIds.delete(mainId)
   return { mainId, accentIds: [...accentIds].slice(0, ACCENT_COUNT) }
 }

@@ -60,6 +60,18 @@ describe('the main drawing', () => {
     expect(getCover('Ratatouille', ['garlic', 'carrot', 'aubergine', 'tomato']).mainId).toBe('aubergine')
   })
 
+  test.each(['red-wine', 'lemon-juice', 'chilli', 'duck-fat'])('is not %s when the title does not name it', id => {
+    expect(getCover('Cashew ricotta', ['cashew', id]).mainId).toBe('cooking-pot')
+  })
+
+  test('is the food when the title names a drink before it', () => {
+    expect(getCover('Red wine braised short ribs', ['red-wine', 'short-rib']).mainId).toBe('steak')
+  })
+
+  test("is the shopping category's for meat without a drawing", () => {
+    expect(getCover('Sunday stew', ['leek', 'kidney']).mainId).toBe('steak')
+  })
+
   test("is the category's when the recipe has only staples", () => {
     expect(getCover('Victoria sponge', ['butter', 'flour', 'egg'], 'Desserts').mainId).toBe('cake-slice')
   })

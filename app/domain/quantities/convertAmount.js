@@ -52,17 +52,19 @@ const suitsTarget = (quantity, { minQuantity, needsKitchenNumber }) =>
 
 /**
  * Returns `{ quantity, quantityMax, unit }` as `unitSystem` displays it, rounded when converted. Spoons, counts,
- * unknown units, amounts already in `unitSystem` and masses below ¼ oz are unchanged.
+ * unknown units, amounts already in `unitSystem` and masses below ¼ oz are unchanged. With `hasFluidOunces`, 'oz' converts
+ * as a volume.
  */
-export function convertAmount(amount, { unitSystem = 'asWritten', gramsPerCup = null } = {}) {
+export function convertAmount(amount, { unitSystem = 'asWritten', gramsPerCup = null, hasFluidOunces = false } = {}) {
   const { quantity = null, quantityMax = null, unit = null } = amount
-  const sourceUnit = getUnit(unit)
+  const sourceUnitId = unit === 'oz' && hasFluidOunces ? 'floz' : unit
+  const sourceUnit = getUnit(sourceUnitId)
   const needsConversion = unitSystem in TARGET_UNITS && sourceUnit?.system && sourceUnit.system !== unitSystem
   if (!needsConversion || quantity === null) return { quantity, quantityMax, unit }
 
   const isWeighed = unit === 'cup' && gramsPerCup > 0
   const convert = (value, unitId) =>
-    isWeighed ? convertQuantity(value * gramsPerCup, 'g', unitId) : convertQuantity(value, unit, unitId)
+    isWeighed ? convertQuantity(value * gramsPerCup, 'g', unitId) : convertQuantity(value, sourceUnitId, unitId)
   const targets = TARGET_UNITS[unitSystem][isWeighed ? 'mass' : sourceUnit.dimension]
   const unitId = targets.find(target => suitsTarget(convert(quantity, target.unitId), target))?.unitId
   if (!unitId) return { quantity, quantityMax, unit }

@@ -3,7 +3,7 @@ import { readAmount, readDimensions } from './text/readAmount'
 import { readUnit } from './text/readUnit'
 import { tokenize } from './text/tokenize'
 import { APPROXIMATION_WORDS, COMMENT_WORDS, NUMBER_WORD_VALUES, PER_ITEM_WORDS, SIZE_WORDS } from './text/vocabulary'
-import { getUnit, isMeasureUnit } from './units'
+import { getUnit, isMeasureUnit, isSpoonOrCup } from './units'
 
 const CLAUSE_SEPARATORS = new Set([',', ';', '(', ')'])
 const TOTAL_WORDS = new Set(['total', 'altogether', 'combined', 'together'])
@@ -27,7 +27,6 @@ const WORDS_AFTER_NOUN = new Set([
 ])
 const MAX_NOUN_WORD_COUNT = 3
 const MIN_GRADE = 13
-const PORTION_UNITS = new Set(['tsp', 'tbsp', 'cup'])
 
 function splitClauses(tokens) {
   const clauses = [[]]
@@ -56,7 +55,7 @@ function classifyAmount(tokens, index, amount, context) {
   if (context.isPortion) return null
   const precedesPackage = getUnit(readUnit(tokens, amount.end)?.unit)?.isPackage
   if (context.isPerItem || amount.isHyphenated || precedesPackage) return 'size'
-  const isPackageSize = context.isPackageRow && !context.isTotal && !PORTION_UNITS.has(amount.unit)
+  const isPackageSize = context.isPackageRow && !context.isTotal && !isSpoonOrCup(amount.unit)
   return isPackageSize ? 'size' : 'total'
 }
 
@@ -68,13 +67,16 @@ function skipCountedNoun(tokens, start) {
   return end - start > MAX_NOUN_WORD_COUNT || SIZE_WORDS.has(tokens[end - 1].word) ? start : end
 }
 
+// A slash separates two statements of one amount: "6 oz/180 g".
+const isClauseBoundary = token => !token || token.word === '/'
+
 function locateAmount(tokens, index, amount) {
   const nounEnd = amount.unit ? amount.end : skipCountedNoun(tokens, amount.end)
   return {
     startOffset: tokens[index].startOffset,
     endOffset: tokens[amount.end - 1].endOffset,
     nounEndOffset: tokens[nounEnd - 1].endOffset,
-    isWholeClause: index === 0 && amount.end === tokens.length,
+    isWholeClause: isClauseBoundary(tokens[index - 1]) && isClauseBoundary(tokens[amount.end]),
   }
 }
 

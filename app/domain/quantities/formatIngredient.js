@@ -34,12 +34,16 @@ function getUnmeasuredPhrase({ quantity, unit, name, note, sourceText }) {
  * Formats an ingredient row, `{ quantity, quantityMax, unit, name, note }`, for display. Returns the strings
  * `{ amount, name, note, text }`, where `text` is the amount followed by the name.
  */
-export function formatIngredient(row, { scale = 1, unitSystem = 'asWritten', gramsPerCup = null } = {}) {
+export function formatIngredient(
+  row,
+  { scale = 1, unitSystem = 'asWritten', gramsPerCup = null, hasFluidOunces } = {},
+) {
   const phrase = getUnmeasuredPhrase(row)
   if (phrase) return { amount: '', name: phrase, note: '', text: phrase }
 
   const { amount, note } = getDisplayedAmountAndNote(includeConvertedAddition(row, unitSystem), scale, {
     unitSystem,
+    hasFluidOunces,
     gramsPerCup: COOKED_PATTERN.test(row.name) ? null : gramsPerCup,
   })
   const amountText = formatAmount(amount)

@@ -1,4 +1,4 @@
-import { getUnit } from './units'
+import { getUnit, isSpoonOrCup } from './units'
 
 export const FRACTION_VALUES = new Map([
   ['½', 1 / 2],
@@ -23,6 +23,9 @@ export const FRACTION_VALUES = new Map([
 
 const QUARTER_GLYPHS = ['¼', '½', '¾']
 const KITCHEN_GLYPHS = [...QUARTER_GLYPHS, '⅛', '⅓', '⅔']
+// Spoons and cups show these only for an exact value. No amount is rounded to them.
+const EXACT_GLYPHS = ['⅜', '⅝', '⅞']
+const EXACT_GLYPH_TOLERANCE = 1e-6
 
 /** Returns true when amounts in `unitId` show only quarters, and otherwise decimals. */
 export const isDecimalUnit = unitId => getUnit(unitId)?.system === 'metric'
@@ -34,7 +37,9 @@ export const isDecimalUnit = unitId => getUnit(unitId)?.system === 'metric'
 export function findFraction(quantity, unitId, tolerance) {
   const wholePart = Math.floor(quantity)
   const glyphs = isDecimalUnit(unitId) ? QUARTER_GLYPHS : KITCHEN_GLYPHS
-  const glyph = glyphs.find(glyph => Math.abs(wholePart + FRACTION_VALUES.get(glyph) - quantity) <= tolerance)
+  const getDistance = glyph => Math.abs(wholePart + FRACTION_VALUES.get(glyph) - quantity)
+  const exactGlyph = isSpoonOrCup(unitId) && EXACT_GLYPHS.find(glyph => getDistance(glyph) <= EXACT_GLYPH_TOLERANCE)
+  const glyph = exactGlyph || glyphs.find(glyph => getDistance(glyph) <= tolerance)
   return glyph ? { value: wholePart + FRACTION_VALUES.get(glyph), text: `${wholePart || ''}${glyph}` } : null
 }
 

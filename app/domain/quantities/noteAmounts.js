@@ -5,6 +5,8 @@ import { scaleAmount } from './scaleAmount'
 import { convertQuantity, getUnit, isMeasureUnit } from './units'
 
 const ADDITION_PREFIX_PATTERN = /^(?:plus|and|[+&]) ?$/i
+const LEADING_SLASH_PATTERN = /^ ?\/ ?/
+const TRAILING_SLASH_PATTERN = / ?\/ ?$/
 const CLAUSE_END_PATTERN = /^\s*(?:$|[,;(])/
 
 /** Returns `note` with each second amount ("plus 2 tbsp", "about 2 cups") times `scale`. Sizes are unchanged. */
@@ -33,7 +35,15 @@ export function findEquivalentAmount(note, unitId) {
 
 /** Returns `note` without the clause that holds `amount`. */
 export function removeNoteAmount(note, amount) {
-  const textBefore = note.slice(0, amount.startOffset).replace(/[,;]? ?\(?$/, '')
+  const slashMatch = note.slice(amount.endOffset).match(LEADING_SLASH_PATTERN)
+  if (slashMatch) return note.slice(0, amount.startOffset) + note.slice(amount.endOffset + slashMatch[0].length)
+
+  const precedingText = note.slice(0, amount.startOffset)
+  if (TRAILING_SLASH_PATTERN.test(precedingText)) {
+    return precedingText.replace(TRAILING_SLASH_PATTERN, '') + note.slice(amount.endOffset)
+  }
+
+  const textBefore = precedingText.replace(/[,;]? ?\(?$/, '')
   const textAfter = note.slice(amount.endOffset).replace(/^\)/, '')
   return textBefore ? textBefore + textAfter : textAfter.replace(/^[,;]? ?/, '')
 }

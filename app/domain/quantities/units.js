@@ -93,6 +93,8 @@ export function isMeasureUnit(unitId) {
   return (UNITS.get(unitId)?.dimension ?? 'count') !== 'count'
 }
 
+export const isSpoonOrCup = unitId => ['tsp', 'tbsp', 'cup'].includes(unitId)
+
 /** Converts `quantity` between two known units of one dimension, without rounding. */
 export function convertQuantity(quantity, sourceUnitId, targetUnitId) {
   return quantity * (UNITS.get(sourceUnitId).size / UNITS.get(targetUnitId).size)

@@ -1,3 +1,4 @@
+import { getConversionOptions } from '../quantities/conversionOptions'
 import { convertAmount } from '../quantities/convertAmount'
 import { getAmountRank, getCompatibilityKey, sumAmounts } from './amounts'
 import { groupByKey } from '../groupByKey'
@@ -22,7 +23,7 @@ function groupRowItems(items, getDisplayedAmount) {
 }
 
 function createProductRows(items, ingredient, unitSystem) {
-  const conversionOptions = { unitSystem, gramsPerCup: ingredient?.gramsPerCup }
+  const conversionOptions = getConversionOptions(ingredient, unitSystem)
   const getDisplayedAmount = item => ({ ...convertAmount(item, conversionOptions), packageSize: item.packageSize })
 
   const rows = groupRowItems(items, getDisplayedAmount).map(rowItems => ({

@@ -2,7 +2,7 @@ import { toSingular } from '../inflection'
 import { normalizeText } from '../normalizeText'
 import { getAmountRank, getCompatibilityKey, hasAmount, sumAmounts } from './amounts'
 import { groupByKey } from '../groupByKey'
-import { createSharedNamer } from './itemNames'
+import { createSharedNamer, preserveCountedUnit } from './sharedName'
 
 /** Returns a key that is equal for items of one ingredient or, without an ingredient, of one name. */
 export const getProductKey = item => item.ingredientId ?? `name:${toSingular(normalizeText(item.customName))}`
@@ -20,7 +20,8 @@ function mergeProductItems(items, catalogue) {
   if (items.length === 1) return items
 
   const getName = createSharedNamer(items, catalogue)
-  return groupCompatibleItems(items).map(group => {
+  const countedItems = items.map(item => preserveCountedUnit(item, getName(item)))
+  return groupCompatibleItems(countedItems).map(group => {
     const [firstItem] = group
     const amount = sumAmounts(group.some(hasAmount) ? group.filter(hasAmount) : group)
     const customName = getName(amount)

@@ -44,6 +44,7 @@ test.each([
   [2 / 3, 'tsp', 3, '2 tsp'],
   [2.5, 'cup', 0.5, '1¼ cups'],
   [1, 'cup', 4 / 3, '1⅓ cups'],
+  [0.25, 'cup', 1.5, '⅜ cup'],
   [1, 'kg', 4 / 3, '1.3 kg'],
   [0.125, 'tsp', 0.5, '0.063 tsp'],
   [14, null, 13 / 14, '13'],
@@ -110,6 +111,21 @@ test('does not weigh a cooked food as the raw one', () => {
   const row = createRow(1, 'cup', 'cooked pasta')
 
   expect(formatIngredient(row, { unitSystem: 'metric', gramsPerCup: 100 }).amount).toBe('240 ml')
+})
+
+test.each(['6 oz/180g', '180 g / 6 oz'])('takes the weight from the note %j', note => {
+  const row = createRow(1, 'cup', 'chocolate chips', note)
+
+  expect(formatIngredient(row, { unitSystem: 'metric', gramsPerCup: 170 })).toMatchObject({
+    amount: '180 g',
+    note: '6 oz',
+  })
+})
+
+test('converts the ounces of a drink as fluid ounces', () => {
+  const row = createRow(1.5, 'oz', 'vodka')
+
+  expect(formatIngredient(row, { unitSystem: 'metric', hasFluidOunces: true }).amount).toBe('44 ml')
 })
 
 describe('note', () => {

@@ -251,3 +251,11 @@ describe('normalizeIngredientName', () => {
     )
   })
 })
+
+test.each([
+  ['parsley leaves with tender stems', 'parsley'],
+  ['split chicken breasts', 'chicken-breast'],
+  ['English-cut beef short ribs', 'short-rib'],
+])('ignores the cut in %j', (name, expectedId) => {
+  expect(matchId(name)).toBe(expectedId)
+})
