@@ -1,4 +1,5 @@
 import { useStore } from '../context/StoreContext'
+import { getConversionOptions } from '../domain/quantities/conversionOptions'
 import { formatIngredient } from '../domain/quantities/formatIngredient'
 
 /** Returns `row => { amount, name, note, text }` at `scale` and in the Units setting. Call it in an observer. */
@@ -6,5 +7,5 @@ export function useIngredientFormatter(scale) {
   const { ingredients, settings } = useStore()
   const { byId } = ingredients
   const { unitSystem } = settings.values
-  return row => formatIngredient(row, { scale, unitSystem, gramsPerCup: byId.get(row.ingredientId)?.gramsPerCup })
+  return row => formatIngredient(row, { scale, ...getConversionOptions(byId.get(row.ingredientId), unitSystem) })
 }
