@@ -5,6 +5,8 @@ import { isIngredientInSeason } from '../seasons'
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000
 const PRODUCE_CATEGORIES = ['vegetables', 'fruit']
 const HERB_ILLUSTRATION_ID = 'herbs-bundle'
+// The newest seasonal recipes supply enough candidates for a month, at a cost that does not grow with the library.
+const MAX_COUNTED_RECIPE_COUNT = 300
 
 // Produce that every cook knows and that has a recognizable drawing, in display order.
 const FAMILIAR_PRODUCE_IDS = createWordSet(`asparagus strawberry tomato pumpkin leek cherry beetroot pear pea peach
@@ -24,7 +26,8 @@ const isIllustratedProduce = ({ shoppingCategory, illustrationId }) =>
 function getUsedIngredients(ratedRecipes, inSeasonIngredients, dayStart) {
   const recipes = ratedRecipes.filter(recipe => recipe.season.inSeasonCount > 0)
   const earlierRecipes = recipes.filter(recipe => recipe.summary.createdAt < dayStart)
-  const countedRecipes = earlierRecipes.length > 0 ? earlierRecipes : recipes.slice(-1)
+  const countedRecipes =
+    earlierRecipes.length > 0 ? earlierRecipes.slice(0, MAX_COUNTED_RECIPE_COUNT) : recipes.slice(-1)
   const usedIds = new Set([].concat(...countedRecipes.map(recipe => recipe.summary.ingredientIds)))
   return inSeasonIngredients.filter(ingredient => usedIds.has(ingredient.id))
 }
