@@ -1,5 +1,5 @@
 import { MAX_INGREDIENT_COUNT } from '../limits'
-import { getRecipeSeason, isIngredientInSeason } from '../seasons'
+import { isIngredientInSeason, rateSeason } from '../seasons'
 
 // A sum of weights identifies a pair of counts: the ingredients in season and those out of season.
 const OUT_OF_SEASON_WEIGHT = 1
@@ -25,10 +25,8 @@ export function rateRecipes(summaries, ingredients, seasonMonth) {
 
     let season = seasonsByTotalWeight.get(totalWeight)
     if (!season) {
-      season = getRecipeSeason(
-        seasonalIngredients.filter(({ id }) => ingredientIds.includes(id)),
-        seasonMonth,
-      )
+      const inSeasonCount = Math.floor(totalWeight / IN_SEASON_WEIGHT)
+      season = rateSeason(inSeasonCount, inSeasonCount + (totalWeight % IN_SEASON_WEIGHT))
       seasonsByTotalWeight.set(totalWeight, season)
     }
     return { summary, season }
