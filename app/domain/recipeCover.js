@@ -29,7 +29,7 @@ const ILLUSTRATION_IDS_BY_DISH_WORD = new Map([
   ['flatbread', 'bread'],
   ['focaccia', 'bread'],
   ['loaf', 'bread'],
-  ['side', 'hot-meal'],
+  ['side', 'bowl-of-rice'],
   ['salad', 'cabbage'],
   ['breakfast', 'fried-eggs'],
   ['drink', 'martini'],

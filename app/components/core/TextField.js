@@ -49,7 +49,7 @@ export function TextField({ label, isLabelHidden, error, tone, icon, iconColor, 
 /** The visible label of a control that has its own accessible name. */
 export function FieldLabel({ children }) {
   return (
-    <Text variant='caption' color='textMuted' aria-hidden>
+    <Text variant='caption' color='textMuted' maxFontSizeMultiplier={1.4} aria-hidden>
       {children}
     </Text>
   )

@@ -88,7 +88,7 @@ export const IngredientRow = observer(function IngredientRow({ form, item, rowNu
             {...getInputProps('name')}
             ref={nameRef}
             multiline
-            placeholder='Like “2 leeks”'
+            placeholder='2 leeks'
             autoFocus={form.autoFocusId === item.id}
             style={[styles.name, { flexBasis: MIN_NAME_INPUT_WIDTH * fontScale }]}
             onSubmitEditing={submitName}

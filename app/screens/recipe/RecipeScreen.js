@@ -19,10 +19,11 @@ import { NotesSection, NutritionSection, SourceSection, StepSection } from './Re
 import { RecipeIntroduction } from './RecipeIntroduction'
 import { RecipeToolbar } from './RecipeToolbar'
 
-const COVER_HEIGHT = 220
+const MAX_COVER_HEIGHT = 220
+const COVER_HEIGHT_RATIO = 0.565
 const TOOLBAR_HEIGHT = 60
-// Below this width the two footer buttons share a row only without the icon.
-const MIN_WIDTH_FOR_ICON = 360
+// Below this width the two footer buttons share a row only with a shorter title.
+const MIN_WIDTH_FOR_FULL_TITLE = 375
 
 export const RecipeScreen = observer(function RecipeScreen({ route }) {
   const { recipeId, isNewImport } = route.params
@@ -38,6 +39,7 @@ function RecipeDetail({ recipe, isNewImport }) {
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const { width } = useWindowDimensions()
+  const coverHeight = Math.round(Math.min(MAX_COVER_HEIGHT, width * COVER_HEIGHT_RATIO))
   const [servings, setServings] = useState(recipe.servings)
   const [isCoverVisible, setIsCoverVisible] = useState(true)
   const [isChecklistOpen, setIsChecklistOpen] = useState(false)
@@ -51,11 +53,11 @@ function RecipeDetail({ recipe, isNewImport }) {
       <RecipeToolbar recipe={recipe} servings={servings} isOverCover={isCoverVisible} />
       <ScrollView
         scrollEventThrottle={16}
-        onScroll={event => setIsCoverVisible(event.nativeEvent.contentOffset.y < COVER_HEIGHT - TOOLBAR_HEIGHT)}
+        onScroll={event => setIsCoverVisible(event.nativeEvent.contentOffset.y < coverHeight - TOOLBAR_HEIGHT)}
       >
         <RecipeCover
           summary={summary}
-          height={insets.top + COVER_HEIGHT + SHEET_RADIUS}
+          height={insets.top + coverHeight + SHEET_RADIUS}
           insets={{ top: insets.top, bottom: SHEET_RADIUS }}
         />
         <View style={styles.page}>
@@ -72,14 +74,15 @@ function RecipeDetail({ recipe, isNewImport }) {
         {recipe.ingredients.length > 0 && (
           <Button
             variant='secondary'
-            title='Add to shopping list'
+            title={width >= MIN_WIDTH_FOR_FULL_TITLE ? 'Add to shopping list' : 'Add to list'}
+            aria-label='Add to shopping list'
             style={styles.button}
             onPress={() => setIsChecklistOpen(true)}
           />
         )}
         <Button
           title='Cook mode'
-          icon={width >= MIN_WIDTH_FOR_ICON ? 'chef-hat' : undefined}
+          icon='chef-hat'
           style={styles.button}
           onPress={() => navigation.navigate('Cook', { recipeId: recipe.id, servings })}
         />

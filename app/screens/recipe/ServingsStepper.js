@@ -34,5 +34,5 @@ export function ServingsStepper({ servings, onChange }) {
 
 const useStyles = createStyles(colors => ({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS, backgroundColor: colors.surface },
-  count: { minWidth: 68, textAlign: 'center' },
+  count: { minWidth: 68, marginHorizontal: -5, textAlign: 'center' },
 }))
