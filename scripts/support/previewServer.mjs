@@ -8,13 +8,11 @@ const STARTUP_TIMEOUT_MS = 120_000
 const POLL_INTERVAL_MS = 250
 const PREVIEW_DIRECTORY = new URL('../../dev/', import.meta.url)
 
-// CI turns off prompts and file watching. Headless mode turns off the DevTools download and Bonjour.
+// CI turns off prompts and file watching.
 const SERVER_ENVIRONMENT = {
   CI: '1',
   BROWSER: 'none',
   EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
 }
 
 async function findFreePort() {
