@@ -9,7 +9,6 @@ import {
   updateRecipeFavorite,
   upsertRecipes,
 } from '../database/recipeRepository'
-import { createRecipeFromDraft } from '../domain/createRecipeFromDraft'
 import { getRecipeCover } from '../domain/recipeCover'
 import { recipeContentSchema } from '../domain/recipeSchema'
 import { getRecipeSeason } from '../domain/seasons'
@@ -90,13 +89,6 @@ export class RecipeStore {
       )
     }
     return summary.id
-  }
-
-  /** Stores a parser's `draft` with every row confirmed. `fields` supplies `source` and overrides any other field. */
-  saveDraft(draft, fields) {
-    const categoryId = this.#dependencies.categories.getDefault(draft.categoryName).id
-    const ingredients = draft.ingredients.map(row => ({ ...row, confirmed: true }))
-    return this.save(createRecipeFromDraft(draft, { categoryId, ingredients, ...fields }))
   }
 
   /** `updatedAt` stays, so that marking a favourite never makes an older text win a backup merge. */

@@ -1,8 +1,7 @@
-import { createDraft } from '../../app/parsing/createDraft'
-import { parseIngredientList } from '../../app/parsing/text/parseIngredientList'
 import { RootStore } from '../../app/store/RootStore'
 import { fetchBytes } from '../browser/fileTransfer'
 import { LIBRARIES } from './libraries'
+import { saveWrittenRecipe } from './saveWrittenRecipe'
 import { seedShoppingList } from './seedShoppingList'
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000
@@ -23,14 +22,9 @@ export async function seedLibrary(services, libraryName) {
   await store.open()
   // A reload can interrupt seeding, which then continues after the last saved recipe.
   const unsavedRecipes = recipes.slice(store.recipes.summaries.length)
-  for (const { ingredients, steps, photoName, isFavorite = false, userNotes = null, ...fields } of unsavedRecipes) {
-    const draft = createDraft({
-      ...fields,
-      ingredients: parseIngredientList(ingredients),
-      steps: steps.map(text => ({ text })),
-    })
+  for (const { photoName, ...recipe } of unsavedRecipes) {
     const imageUri = photoName ? await storePhoto(store, services.fileStorage, photoName) : null
-    await store.recipes.saveDraft(draft, { source: 'manual', isFavorite, userNotes, imageUri })
+    await saveWrittenRecipe(store, { ...recipe, imageUri })
   }
   if (libraryName === 'shopping' && store.shopping.checklist.isEmpty) await seedShoppingList(store)
   await store.close()
