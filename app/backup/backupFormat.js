@@ -2,14 +2,13 @@
 import { z } from 'zod'
 
 import { MAX_PAGE_COUNT } from '../domain/limits'
-import { recipeContentSchema } from '../domain/recipeSchema'
+import { optionalTextSchema, recipeContentSchema } from '../domain/recipeSchema'
 import { SHOPPING_CATEGORIES } from '../domain/shoppingCategories'
 
 export const FORMAT_NAME = 'pipkin-backup'
 export const FORMAT_VERSION = 1
 
 const idSchema = z.string().min(1)
-const optionalTextSchema = z.string().nullable()
 // Stored timestamps are sorted as text, so they all need the same form.
 const timestampSchema = z.iso.datetime({ offset: true }).transform(text => new Date(text).toISOString())
 const shoppingCategorySchema = z.enum(SHOPPING_CATEGORIES)

@@ -17,7 +17,7 @@ function createIntegerSchema(min, max, noun) {
 
 const createAmountSchema = error => z.number({ error }).min(0, { error }).nullable()
 
-const optionalTextSchema = z.string().nullable()
+export const optionalTextSchema = z.string().nullable()
 const quantitySchema = createAmountSchema('Enter an amount like 2, 1½ or 2-3')
 const nutrientSchema = createAmountSchema('Enter a number, like 12.5')
 

@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observableRef } from 'mobx'
+import { action, makeObservable, observableRef } from 'mobx'
 
 import { replaceIngredient, upsertIngredients } from '../database/ingredientRepository'
 import { createIngredientSuggester } from '../domain/createIngredientSuggester'
@@ -10,8 +10,7 @@ import { toggleItem } from '../domain/search/toggleItem'
 import { createIngredientResolver } from '../parsing/createIngredientResolver'
 import { createIngredientMatcher } from '../parsing/ingredient/createIngredientMatcher'
 import { normalizeIngredientName } from '../parsing/ingredient/ingredientName'
-
-const cachedComputed = computed({ keepAlive: true })
+import { cachedComputed } from './cachedComputed'
 
 /** Returns the aliases of `ingredient` with `names` added, without duplicates or the ingredient's own name. */
 const addAliases = (ingredient, names) =>
@@ -43,7 +42,7 @@ export class IngredientStore {
     return [...this.byId.values()]
   }
 
-  /** `(name, note) => Ingredient | null`, built on first use. */
+  /** `(name, note, unit) => Ingredient | null`, built on first use. */
   get matchIngredient() {
     return createIngredientMatcher(this.all)
   }

@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observableRef, runInAction } from 'mobx'
+import { action, makeObservable, observableRef, runInAction } from 'mobx'
 
 import { getRecipeImageNames } from '../database/imageRepository'
 import { upsertIngredients } from '../database/ingredientRepository'
@@ -12,6 +12,7 @@ import {
 import { getRecipeCover } from '../domain/recipeCover'
 import { recipeContentSchema } from '../domain/recipeSchema'
 import { getRecipeSeason } from '../domain/seasons'
+import { cachedComputed } from './cachedComputed'
 
 /** Holds an immutable summary of every recipe, newest first. Ingredient rows and steps load on demand. */
 export class RecipeStore {
@@ -23,7 +24,7 @@ export class RecipeStore {
     this.#dependencies = { database, services, calendar, categories, images, ingredients }
     makeObservable(this, {
       summaries: observableRef,
-      summariesById: computed({ keepAlive: true }),
+      summariesById: cachedComputed,
       setSummaries: action,
     })
   }

@@ -10,12 +10,11 @@ import { toSearchText } from '../domain/search/searchText'
 import { sortByKey } from '../domain/search/sortByKey'
 import { toggleItem } from '../domain/search/toggleItem'
 import { SearchHistoryStore } from './SearchHistoryStore'
+import { cachedComputed } from './cachedComputed'
 
 const DEFAULT_SORT_ORDER = 'newest'
 const SORT_KEY_GETTERS = { name: entry => entry.titleText, time: entry => entry.summary.totalMin ?? Infinity }
 const MAX_SUGGESTED_RECIPE_COUNT = 8
-
-const cachedComputed = computed({ keepAlive: true })
 
 /** The query, filters and sort order of Search, and look-ups in the recipe index. */
 export class SearchStore {

@@ -2,7 +2,7 @@ import { getHeaderKind } from './headers'
 import { splitStepNumber } from './listMarkers'
 import { splitIntoRuns } from './sequences'
 
-const LINE_BREAK_PATTERN = /\r\n?|[\n\u2028\u2029]/
+export const LINE_BREAK_PATTERN = /\r\n?|[\n\u2028\u2029]/
 const INVISIBLE_PATTERN = /[\0\u00ad\u200b\u200e\u200f\u2060\ufeff]|\ufe0f(?=\u20e3)/g
 // Social apps have no bold, so captions use the mathematical alphabets.
 const STYLED_LETTER_PATTERN = /[\u{1d400}-\u{1d7ff}]/gu

@@ -4,6 +4,8 @@ import { MAX_PASTED_TEXT_LENGTH } from '../../domain/limits'
 import { validateRecipeContent } from '../../domain/recipeSchema'
 import { parseIngredientList } from '../../parsing/text/parseIngredientList'
 import { parseStepList } from '../../parsing/text/parseStepList'
+import { LINE_BREAK_PATTERN } from '../../parsing/text/splitRawLines'
+import { isTextTooLong } from '../imports/classifyText'
 import {
   createFormState,
   createIngredientItem,
@@ -14,8 +16,6 @@ import {
 } from './formState'
 import { splitTypedLine } from './ingredientInputs'
 import { ItemList } from './ItemList'
-
-const LINE_BREAK_PATTERN = /\r\n?|[\n\u2028\u2029]/
 
 /** Returns the key of `errors` for a validation issue: a field name, a list name, or the id of an ingredient row. */
 function getErrorKey({ path }, content) {
@@ -171,7 +171,7 @@ export class RecipeForm {
   }
 
   #pasteIngredients(item, text) {
-    if (text.length > MAX_PASTED_TEXT_LENGTH) {
+    if (isTextTooLong(text)) {
       const message = `Paste up to ${MAX_PASTED_TEXT_LENGTH.toLocaleString('en-US')} characters at a time`
       this.errors.set(item.id, { message, inputName: 'name' })
       return

@@ -3,10 +3,9 @@ import { action, compareStructural, computed, makeObservable, observable, observ
 import { StorageError } from '../../database/StorageError'
 import { completeCategoryOrder } from '../../domain/shopping/categoryOrder'
 import { createGroups } from '../../domain/shopping/createGroups'
+import { cachedComputed } from '../cachedComputed'
 
 export const REORDER_DELAY_MS = 1200
-
-const cachedComputed = computed({ keepAlive: true })
 
 /**
  * The list as it is shown. A tap changes the row's tick and the database at once, but the rows are built from a
